@@ -1,0 +1,87 @@
+import { findAnswerProblem, getAnswerOutcome, isCriticalQuestion } from './answers.js';
+import { listQuestionEntries } from './jsaIndex.js';
+import { RESULT_LABELS } from './labels.js';
+import { LIMITS } from './limits.js';
+import { formatCount } from './text.js';
+
+function evaluateEntry(entry, answer) {
+  const outcome = getAnswerOutcome(entry.question, answer?.value);
+  const isUnverified = outcome === 'na' && isCriticalQuestion(entry);
+  const wasChanged = answer?.changes?.length > 0;
+  return {
+    ...entry,
+    answer,
+    outcome,
+    isUnverified,
+    needsAttention: outcome === 'fail' || outcome === 'noted' || isUnverified || wasChanged,
+    problem: findAnswerProblem(entry.question, answer),
+  };
+}
+
+function countEntries(entries) {
+  const countWhere = (predicate) => entries.filter(predicate).length;
+  return {
+    passed: countWhere((entry) => entry.outcome === 'pass'),
+    failed: countWhere((entry) => entry.outcome === 'fail'),
+    failedReadings: countWhere((entry) => entry.outcome === 'fail' && entry.question.type === 'number'),
+    notApplicable: countWhere((entry) => entry.outcome === 'na'),
+    unverified: countWhere((entry) => entry.isUnverified),
+    attention: countWhere((entry) => entry.needsAttention),
+    photos: entries.reduce((total, entry) => total + (entry.answer?.photoIds.length ?? 0), 0),
+  };
+}
+
+/**
+ * Evaluates `answers` against the pinned `jsa`. Returns `{ result, counts, entries }`, where each
+ * question entry gains `answer`, `outcome`, `isUnverified`, `needsAttention` and `problem`.
+ */
+export function summarizeCheck({ jsa, answers, hasStop }) {
+  const answersByQuestionId = new Map(answers.map((answer) => [answer.questionId, answer]));
+  const entries = listQuestionEntries(jsa).map((entry) =>
+    evaluateEntry(entry, answersByQuestionId.get(entry.question.id)),
+  );
+  const counts = countEntries(entries);
+  const answersResult = counts.failed > 0 ? 'fail' : 'pass';
+  return { result: hasStop ? 'stopped' : answersResult, counts, entries };
+}
+
+/** Summarises a full record. Its `stopEvents` may include followed stops, which do not make it "stopped". */
+export function summarizeRecord({ id, jsa, answers, stopEvents }) {
+  return summarizeCheck({ jsa, answers, hasStop: stopEvents.some((stop) => stop.checkId === id) });
+}
+
+function describeFailures({ failed, failedReadings }) {
+  const failedControls = failed - failedReadings;
+  return [
+    failedControls > 0 && `${formatCount(failedControls, 'control was', 'controls were')} not in place`,
+    failedReadings > 0 && `${formatCount(failedReadings, 'reading was', 'readings were')} out of range`,
+  ]
+    .filter(Boolean)
+    .join(' and ');
+}
+
+/** Returns `{ label, reason, tone }` for a check, so that every list and record words it alike. */
+export function describeResult({ result, counts }) {
+  const label = RESULT_LABELS[result];
+  if (result === 'stopped') return { label, reason: 'Work was stopped during this check', tone: 'danger' };
+  if (result === 'fail') return { label, reason: describeFailures(counts), tone: 'warning' };
+  if (counts.unverified > 0) {
+    const reason = `${formatCount(counts.unverified, 'critical control')} not verified`;
+    return { label: `${label}, ${reason}`, reason, tone: 'warning' };
+  }
+  const reason =
+    counts.attention > 0
+      ? `${formatCount(counts.attention, 'answer needs', 'answers need')} attention`
+      : 'No control failed';
+  return { label, reason, tone: 'success' };
+}
+
+export function isDraftStale({ firstAnsweredAt }, nowMs) {
+  return firstAnsweredAt !== null && nowMs - Date.parse(firstAnsweredAt) > LIMITS.staleDraftMs;
+}
+
+export function describeLocation({ locationMissing, lat, lng }) {
+  return locationMissing ? 'No location recorded' : `${lat.toFixed(5)}, ${lng.toFixed(5)}`;
+}
+
+export const CLOCK_FLAG_MESSAGE = "The phone's clock may have been wrong.";

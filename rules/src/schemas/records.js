@@ -1,0 +1,74 @@
+import { z } from 'zod';
+import { LIMITS } from '../limits.js';
+import {
+  createRequiredTextSchema,
+  hasUniqueValues,
+  idSchema,
+  makeNullable,
+  textSchema,
+  timestampSchema,
+} from './fields.js';
+
+const MAX_IDS_PER_LIST = LIMITS.questionsPerJsa * LIMITS.photosPerAnswer;
+
+const idListSchema = z.array(idSchema).max(MAX_IDS_PER_LIST).refine(hasUniqueValues, 'Ids must be unique');
+
+const recordFields = {
+  id: idSchema,
+  siteId: idSchema,
+  jsaId: idSchema,
+  jsaVersion: z.int32().positive(),
+  assetId: makeNullable(idSchema),
+  lostPhotoIds: idListSchema.default([]),
+};
+
+const answerSchema = z.object({
+  id: idSchema,
+  questionId: idSchema,
+  value: makeNullable(textSchema),
+  comment: textSchema.default(''),
+  photoIds: idListSchema.default([]),
+  answeredAt: makeNullable(timestampSchema),
+  changes: z.array(z.object({ value: textSchema, changedAt: timestampSchema })).default([]),
+});
+
+export const checkSchema = z
+  .object({
+    ...recordFields,
+    scheduleId: makeNullable(idSchema),
+    scheduleDueAt: makeNullable(timestampSchema),
+    startedAt: timestampSchema,
+    submittedAt: timestampSchema,
+    lat: makeNullable(z.number().min(-90).max(90)),
+    lng: makeNullable(z.number().min(-180).max(180)),
+    followsStopIds: idListSchema.default([]),
+    answers: z.array(answerSchema).max(LIMITS.questionsPerJsa),
+  })
+  .refine(({ lat, lng }) => (lat === null) === (lng === null), {
+    path: ['lat'],
+    error: 'lat and lng must both be set or both be null',
+  });
+
+export const stopEventSchema = z
+  .object({
+    ...recordFields,
+    checkId: idSchema,
+    questionId: makeNullable(idSchema),
+    value: makeNullable(textSchema),
+    comment: textSchema.default(''),
+    photoIds: idListSchema.max(LIMITS.photosPerAnswer).default([]),
+    revision: z.int32().positive().default(1),
+    raisedAt: timestampSchema,
+    adviser: makeNullable(createRequiredTextSchema('adviser must not be blank', LIMITS.nameLength)),
+    resumedAt: makeNullable(timestampSchema),
+  })
+  .refine(({ adviser, resumedAt }) => (adviser === null) === (resumedAt === null), {
+    path: ['adviser'],
+    error: 'adviser and resumedAt must both be set or both be null',
+  });
+
+export const photoFieldsSchema = z.object({
+  id: idSchema,
+  checkId: idSchema,
+  takenAt: makeNullable(timestampSchema),
+});
