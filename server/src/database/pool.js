@@ -1,0 +1,12 @@
+import pg from 'pg';
+
+const CONNECTION_TIMEOUT_MS = 5000;
+
+export function createPool({ databaseUrl, logger }) {
+  const pool = new pg.Pool({ connectionString: databaseUrl, connectionTimeoutMillis: CONNECTION_TIMEOUT_MS });
+  const logConnectionError = (error) => logger.warn({ code: error.code }, 'Database connection lost');
+  // An unhandled 'error' event ends the process. The pool only listens on idle clients.
+  pool.on('error', logConnectionError);
+  pool.on('connect', (client) => client.on('error', logConnectionError));
+  return pool;
+}

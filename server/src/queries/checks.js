@@ -1,0 +1,44 @@
+import { queryRow, queryRows } from '../database/rows.js';
+
+/** The API's fields of a check, selected from the check_records view. */
+export const CHECK_COLUMNS = `
+  id, org_id, site_id, user_id, jsa_id, jsa_version, asset_id, schedule_id, schedule_due_at, 'synced' AS state,
+  started_at, submitted_at, received_at, received_at AS updated_at, clock_flagged, lat, lng, location_missing,
+  result, counts, follows_stop_ids, lost_photo_ids, jsa_title, site_name, asset_name, user_name`;
+
+const INSERT_CHECK = `
+  WITH new_check AS (
+    INSERT INTO checks (id, org_id, site_id, user_id, jsa_id, jsa_version, asset_id, schedule_id, schedule_due_at,
+      started_at, submitted_at, received_at, clock_flagged, lat, lng, answers_result, counts,
+      follows_stop_ids, lost_photo_ids)
+    SELECT * FROM json_to_record($1) AS input (id uuid, "orgId" uuid, "siteId" uuid, "userId" uuid, "jsaId" uuid,
+      "jsaVersion" int, "assetId" uuid, "scheduleId" uuid, "scheduleDueAt" timestamptz, "startedAt" timestamptz,
+      "submittedAt" timestamptz, "receivedAt" timestamptz, "clockFlagged" boolean, lat float8, lng float8,
+      "answersResult" text, counts jsonb, "followsStopIds" uuid[], "lostPhotoIds" uuid[])
+    ON CONFLICT (id) DO NOTHING RETURNING id
+  )
+  INSERT INTO answers (check_id, id, question_id, question_index, control_id, value, outcome, comment,
+    photo_ids, answered_at, changes)
+  SELECT new_check.id, input.*
+  FROM new_check, json_to_recordset($2) AS input (id uuid, "questionId" uuid, "questionIndex" int,
+    "controlId" uuid, value text, outcome text, comment text, "photoIds" uuid[], "answeredAt" timestamptz,
+    changes jsonb)`;
+
+/** Inserts a check and its answers in one statement. Returns false when the id already exists. */
+export async function insertCheck(db, check, answers) {
+  const values = [JSON.stringify(check), JSON.stringify(answers)];
+  const { rowCount } = await db.query({ name: 'insertCheck', text: INSERT_CHECK, values });
+  return rowCount > 0;
+}
+
+export function findCheck(db, checkId) {
+  const text = `SELECT ${CHECK_COLUMNS} FROM check_records WHERE id = $1`;
+  return queryRow(db, { name: 'findCheck', text }, [checkId]);
+}
+
+export function listAnswers(db, checkId) {
+  const text = `
+    SELECT id, check_id, question_id, value, comment, photo_ids, answered_at, changes
+    FROM answers WHERE check_id = $1 ORDER BY question_index`;
+  return queryRows(db, { name: 'listAnswers', text }, [checkId]);
+}

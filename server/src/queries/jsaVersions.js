@@ -1,0 +1,28 @@
+import { queryRow } from '../database/rows.js';
+
+export async function insertJsaVersion(db, jsaVersion) {
+  const { jsaId, version, title, activity, steps, questions, publishedAt, publishedBy } = jsaVersion;
+  await db.query(
+    `INSERT INTO jsa_versions (jsa_id, version, title, activity, steps, questions, published_at, published_by)
+     VALUES ($1, $2, $3, $4, $5, $6, $7, $8)`,
+    [
+      jsaId,
+      version,
+      title,
+      activity,
+      JSON.stringify(steps),
+      JSON.stringify(questions),
+      publishedAt,
+      publishedBy,
+    ],
+  );
+}
+
+export function findJsaVersion(db, jsaId, version) {
+  return queryRow(
+    db,
+    `SELECT j.id, j.site_id, v.version, v.title, v.activity, v.steps, v.questions, v.published_at
+     FROM jsa_versions v JOIN jsas j ON j.id = v.jsa_id WHERE v.jsa_id = $1 AND v.version = $2`,
+    [jsaId, version],
+  );
+}

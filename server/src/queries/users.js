@@ -1,0 +1,43 @@
+import { queryRow } from '../database/rows.js';
+
+export function findActiveCredentials(db, email) {
+  return queryRow(db, 'SELECT id, password_hash FROM users WHERE email = $1 AND active', [email]);
+}
+
+export function findUser(db, userId) {
+  return queryRow(db, 'SELECT * FROM user_profiles WHERE id = $1', [userId]);
+}
+
+export async function insertUser(db, user, stamp) {
+  const { orgId, email, displayName, role, employment, isAdmin = false, passwordHash = null } = user;
+  const { id } = await queryRow(
+    db,
+    `INSERT INTO users (org_id, email, display_name, role, employment, is_admin, password_hash, sites_updated_at)
+     VALUES ($1, $2, $3, $4, $5, $6, $7, $8) RETURNING id`,
+    [orgId, email, displayName, role, employment, isAdmin, passwordHash, stamp],
+  );
+  return id;
+}
+
+/** Makes `siteIds` the user's current sites and marks every other grant as revoked. */
+export async function replaceSiteGrants(db, { orgId, userId, siteIds }, stamp) {
+  await db.query(
+    `WITH granted AS (
+       INSERT INTO site_grants (org_id, user_id, site_id) SELECT $1, $2, unnest($3::uuid[])
+       ON CONFLICT (user_id, site_id) DO UPDATE SET revoked = false WHERE site_grants.org_id = $1
+     ), revoked AS (
+       UPDATE site_grants SET revoked = true WHERE org_id = $1 AND user_id = $2 AND site_id <> ALL ($3)
+     )
+     UPDATE users SET sites_updated_at = $4 WHERE org_id = $1 AND id = $2`,
+    [orgId, userId, siteIds, stamp],
+  );
+}
+
+/** True for a current or a revoked grant. */
+export async function hasEverHadSite(db, userId, siteId) {
+  const { rowCount } = await db.query('SELECT FROM site_grants WHERE user_id = $1 AND site_id = $2', [
+    userId,
+    siteId,
+  ]);
+  return rowCount > 0;
+}

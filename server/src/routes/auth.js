@@ -1,0 +1,26 @@
+import { loginSchema } from '@midrail/rules/src/schemas/auth.js';
+import { Router } from 'express';
+import { requireSession } from '../middleware/requireSession.js';
+import { verifyCredentials } from '../services/credentials.js';
+import { pullChanges } from '../services/pull.js';
+import { createSession, revokeSession } from '../services/sessions.js';
+import { parseInput } from '../validation.js';
+
+export function createAuthRoutes(context) {
+  const router = Router();
+
+  router.post('/auth/login', async (request, response) => {
+    const credentials = parseInput(loginSchema, request.body);
+    const userId = await verifyCredentials(context, { ...credentials, ipAddress: request.ip });
+    const token = await createSession(context, userId, 'phone');
+    // The reply is a full pull, so the phone's next pull is incremental.
+    response.set('Cache-Control', 'no-store').json({ token, ...(await pullChanges(context, userId, null)) });
+  });
+
+  router.post('/auth/logout', requireSession(context), async (request, response) => {
+    await revokeSession(context, request.token);
+    response.status(204).end();
+  });
+
+  return router;
+}

@@ -1,0 +1,30 @@
+import { LIMITS, MINUTE_MS } from '@midrail/rules';
+import { InvalidCredentialsError, RateLimitError } from '../errors.js';
+import { countLoginFailures, insertLoginFailure } from '../queries/loginFailures.js';
+import { findActiveCredentials } from '../queries/users.js';
+import { verifyPassword } from './passwordHashes.js';
+
+const WINDOW_MINUTES = LIMITS.loginFailureWindowMs / MINUTE_MS;
+const RATE_LIMIT_MESSAGE = `Sign-in failed ${LIMITS.loginFailures} times. Wait ${WINDOW_MINUTES} minutes and try again.`;
+
+async function assertUnderFailureLimit(pool, attempt) {
+  if ((await countLoginFailures(pool, attempt)) >= LIMITS.loginFailures) {
+    throw new RateLimitError(RATE_LIMIT_MESSAGE);
+  }
+}
+
+/** Returns the id of the active user with this normalised `email` and `password`. */
+export async function verifyCredentials({ pool, clock }, { email, password, ipAddress }) {
+  const now = clock.now();
+  const attempt = { email, ipAddress, now, windowStart: new Date(now - LIMITS.loginFailureWindowMs) };
+  await assertUnderFailureLimit(pool, attempt);
+
+  const account = await findActiveCredentials(pool, email);
+  const isMatch = await verifyPassword(password, account?.passwordHash);
+  // Concurrent attempts may have reached the limit while this one was hashing.
+  await assertUnderFailureLimit(pool, attempt);
+  if (isMatch) return account.id;
+
+  await insertLoginFailure(pool, attempt);
+  throw new InvalidCredentialsError();
+}

@@ -1,0 +1,31 @@
+import { NotFoundError } from '../errors.js';
+import { findCheck } from '../queries/checks.js';
+import { isOwnerOfCheckedControl, isOwnerOfControl } from '../queries/controlOwnership.js';
+import { findStop } from '../queries/stops.js';
+
+/** `checkOwnership` is called last, because it costs a query. */
+async function canReadRecord(user, record, checkOwnership) {
+  if (!record || !user.siteIds.includes(record.siteId)) return false;
+  return record.userId === user.id || user.role === 'supervisor' || checkOwnership();
+}
+
+export function canReadCheck({ pool }, user, check) {
+  return canReadRecord(user, check, () => isOwnerOfCheckedControl(pool, user.id, check));
+}
+
+export function canReadStop({ pool }, user, stop) {
+  return canReadRecord(user, stop, () => isOwnerOfControl(pool, user.id, stop));
+}
+
+// An unreadable record is a 404, so that the reply does not reveal that it exists.
+export async function getReadableCheck(context, user, checkId) {
+  const check = await findCheck(context.pool, checkId);
+  if (!(await canReadCheck(context, user, check))) throw new NotFoundError();
+  return check;
+}
+
+export async function getReadableStop(context, user, stopId) {
+  const stop = await findStop(context.pool, stopId);
+  if (!(await canReadStop(context, user, stop))) throw new NotFoundError();
+  return stop;
+}

@@ -1,0 +1,39 @@
+import { fileURLToPath } from 'node:url';
+import { config as loadDotenv } from 'dotenv';
+import { z } from 'zod';
+import { StartupError } from './startupError.js';
+
+const ENV_FILE_PATH = fileURLToPath(new URL('../../.env', import.meta.url));
+
+const EXPECTED_VALUES = {
+  DATABASE_URL: 'a PostgreSQL address, such as postgres://user:password@host:5432/midrail',
+  PORT: 'a port number from 0 to 65535',
+  PUBLIC_URL: 'the address that people open, such as https://midrail.example.com',
+};
+
+const environmentSchema = z.object({
+  DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//),
+  PORT: z.coerce.number().int().min(0).max(65535).default(4000),
+  PUBLIC_URL: z.url({ protocol: /^https?$/ }).optional(),
+});
+
+/** Returns the process environment over the values in .env. Empty values count as unset. */
+export function readEnvironment() {
+  const fileValues = {};
+  loadDotenv({ path: ENV_FILE_PATH, processEnv: fileValues, quiet: true });
+  return Object.fromEntries(Object.entries({ ...fileValues, ...process.env }).filter(([, value]) => value));
+}
+
+export function parseSettings(environment) {
+  const { data, error } = environmentSchema.safeParse(environment);
+  if (error) {
+    const [name] = error.issues[0].path;
+    const problem = name in environment ? 'is invalid' : 'is not set';
+    throw new StartupError(`${name} ${problem}. Set it to ${EXPECTED_VALUES[name]}.`);
+  }
+  return {
+    databaseUrl: data.DATABASE_URL,
+    port: data.PORT,
+    publicUrl: (data.PUBLIC_URL ?? `http://localhost:${data.PORT}`).replace(/\/+$/, ''),
+  };
+}
