@@ -1,0 +1,6 @@
+import { AccessibilityInfo } from 'react-native';
+
+export const screenReader = {
+  announceText: (text) => AccessibilityInfo.announceForAccessibilityWithOptions(text, { queue: true }),
+  focusElement: (element) => AccessibilityInfo.sendAccessibilityEvent(element, 'focus'),
+};

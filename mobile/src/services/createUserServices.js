@@ -1,0 +1,68 @@
+import { createCatalogue } from './catalogue.js';
+import { createCheckStore } from './checks/checkStore.js';
+import { createDrafts } from './checks/drafts.js';
+import { createPhotoEvidence } from './checks/photoEvidence.js';
+import { createRunner } from './checks/runner.js';
+import { createStopWork } from './checks/stopWork.js';
+import { createSubmission } from './checks/submission.js';
+import { createPhotoLibrary } from './photoLibrary.js';
+import { createProfile } from './profile.js';
+import { createRecords } from './records.js';
+import { createSearch } from './search.js';
+import { createUserSync } from './sync/userSync.js';
+
+/** Builds the services of one user. Each reads only that user's rows and sends only that user's token. */
+export async function createUserServices({ session, ...dependencies }, userId) {
+  const scope = {
+    ...dependencies,
+    userId,
+    getToken: () => session.getToken(userId),
+    callWithToken: (request) => session.callWithToken(userId, request),
+  };
+
+  const sync = createUserSync(scope, {
+    session,
+    onPulled: handlePull,
+    onStopUploaded: () => checkStore.reloadStops(),
+  });
+  const checkStore = createCheckStore(scope, { onStopQueued: sync.processQueue });
+  const runner = createRunner(scope, checkStore);
+  const stopWork = createStopWork(scope, checkStore);
+  const photoEvidence = createPhotoEvidence(scope, { checkStore, runner, stopWork });
+  const photoLibrary = createPhotoLibrary(scope);
+  const profile = createProfile(scope);
+  const records = createRecords(scope, checkStore);
+
+  /** Refreshes the in-memory state from SQLite, after a pull or a sign-in has written to it. */
+  async function reloadState() {
+    await profile.reloadProfile();
+    await checkStore.reloadStops();
+  }
+
+  async function handlePull() {
+    await reloadState();
+    await photoLibrary.deleteExpiredFiles();
+  }
+
+  await reloadState();
+  stopWork.finishStopEdits();
+  // An unreadable camera result must not keep the app from starting. Its answer still asks for evidence.
+  await photoEvidence.recoverPendingPhotos().catch(() => {});
+
+  return {
+    userId,
+    reloadState,
+    profile,
+    sync,
+    checkStore,
+    runner,
+    stopWork,
+    photoEvidence,
+    photoLibrary,
+    records,
+    catalogue: createCatalogue(scope),
+    search: createSearch(scope),
+    drafts: createDrafts(scope, { checkStore, runner }),
+    submission: createSubmission(scope, { checkStore, runner, onCheckQueued: sync.processQueue }),
+  };
+}

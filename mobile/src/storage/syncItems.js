@@ -1,0 +1,123 @@
+const ITEM_COLUMNS = `
+  id, kind, ref_id AS refId, check_id AS checkId, label, state, attempts, last_error AS lastError,
+  next_attempt_at AS nextAttemptAt, completed_at AS completedAt`;
+
+// A failed stop keeps trying. Other failed items wait for the user to tap Retry.
+const IS_AUTOMATIC = "state <> 'done' AND (state <> 'failed' OR kind = 'stopEvent')";
+
+const IS_WAITING_FOR_DEPENDENCY = `(kind = 'check' AND EXISTS (
+  SELECT 1 FROM sync_items dependency
+  WHERE dependency.check_id = sync_items.check_id AND dependency.kind <> 'check' AND dependency.state <> 'done'))`;
+
+const BELONGS_TO_STOPPED_CHECK = `EXISTS (
+  SELECT 1 FROM sync_items stop WHERE stop.check_id = sync_items.check_id AND stop.kind = 'stopEvent')`;
+
+const INSERT_ITEM = 'INSERT INTO sync_items (user_id, kind, ref_id, check_id, label) VALUES (?, ?, ?, ?, ?)';
+
+/** Queues an item unless `refId` has been queued before. */
+export function enqueueItemOnce(sql, userId, { kind, refId, checkId, label }) {
+  return sql.run(`${INSERT_ITEM} ON CONFLICT (ref_id) DO NOTHING`, [userId, kind, refId, checkId, label]);
+}
+
+/** Queues an item, again if need be. Leaving 'sending' makes the upload in flight unable to complete it. */
+export function enqueueItem(sql, userId, { kind, refId, checkId, label }) {
+  return sql.run(
+    `${INSERT_ITEM} ON CONFLICT (ref_id) DO UPDATE
+     SET state = 'queued', next_attempt_at = NULL, completed_at = NULL, attempts = iif(state = 'done', 0, attempts)`,
+    [userId, kind, refId, checkId, label],
+  );
+}
+
+/** Marks up to `limit` due items of `kind` as sending, and returns them. */
+export function claimDueItems(sql, userId, { kind, limit, excludedIds, nowMs }) {
+  const priority = kind === 'photo' ? `${BELONGS_TO_STOPPED_CHECK} DESC, id` : 'id';
+  return sql.runReturning(
+    `UPDATE sync_items SET state = 'sending', next_attempt_at = NULL WHERE id IN (
+       SELECT id FROM sync_items
+       WHERE user_id = ? AND kind = ? AND ${IS_AUTOMATIC} AND (next_attempt_at IS NULL OR next_attempt_at <= ?)
+         AND id NOT IN (SELECT value FROM json_each(?)) AND NOT ${IS_WAITING_FOR_DEPENDENCY}
+       ORDER BY ${priority} LIMIT ?)
+     RETURNING ${ITEM_COLUMNS}`,
+    [userId, kind, nowMs, JSON.stringify(excludedIds), limit],
+  );
+}
+
+export function completeItem(sql, itemId, nowMs) {
+  return sql.run(
+    "UPDATE sync_items SET state = 'done', last_error = NULL, completed_at = ? WHERE id = ? AND state = 'sending'",
+    [nowMs, itemId],
+  );
+}
+
+export function rescheduleItem(sql, itemId, { state, attempts, lastError, nextAttemptAt }) {
+  return sql.run(
+    `UPDATE sync_items SET state = ?, attempts = ?, last_error = ?, next_attempt_at = ?
+     WHERE id = ? AND state = 'sending'`,
+    [state, attempts, lastError, nextAttemptAt, itemId],
+  );
+}
+
+export function deleteItem(sql, refId) {
+  return sql.run('DELETE FROM sync_items WHERE ref_id = ?', [refId]);
+}
+
+export function requeueSendingItems(sql) {
+  return sql.run("UPDATE sync_items SET state = 'queued' WHERE state = 'sending'");
+}
+
+/** Brings every stored wait forward to `latestMs`, which matters after the clock has been set back. */
+export function capWaits(sql, userId, latestMs) {
+  return sql.run(
+    "UPDATE sync_items SET next_attempt_at = ?2 WHERE user_id = ?1 AND state <> 'done' AND next_attempt_at > ?2",
+    [userId, latestMs],
+  );
+}
+
+export function makeStopsDue(sql, userId) {
+  return sql.run(
+    "UPDATE sync_items SET next_attempt_at = NULL WHERE user_id = ? AND state <> 'done' AND kind = 'stopEvent'",
+    [userId],
+  );
+}
+
+export function resetUnsentItems(sql, userId) {
+  return sql.run(
+    `UPDATE sync_items SET state = 'queued', attempts = iif(state = 'failed', 0, attempts), next_attempt_at = NULL
+     WHERE user_id = ? AND state IN ('queued', 'failed')`,
+    [userId],
+  );
+}
+
+export async function findNextAttemptTime(sql, userId, nowMs) {
+  const { nextAttemptAt } = await sql.getRow(
+    `SELECT min(next_attempt_at) AS nextAttemptAt FROM sync_items
+     WHERE user_id = ? AND ${IS_AUTOMATIC} AND next_attempt_at > ?`,
+    [userId, nowMs],
+  );
+  return nextAttemptAt;
+}
+
+export function countUnsentItems(sql, userId) {
+  return sql.getRow(
+    `SELECT count(*) AS unsentCount, count(*) FILTER (WHERE state = 'failed') AS failedCount
+     FROM sync_items WHERE user_id = ? AND state <> 'done'`,
+    [userId],
+  );
+}
+
+/** Lists unsent items, stops first. `canSkip` marks a photo whose file is gone or was refused. */
+export function listUnsentItems(sql, userId) {
+  return sql.getRows(
+    `SELECT ${ITEM_COLUMNS}, ${IS_WAITING_FOR_DEPENDENCY} AS isWaitingForDependency,
+       EXISTS (SELECT 1 FROM photos WHERE id = ref_id AND upload_state = 'failed') AS canSkip
+     FROM sync_items WHERE user_id = ? AND state <> 'done' ORDER BY kind = 'stopEvent' DESC, id`,
+    [userId],
+  );
+}
+
+export function listCompletedItems(sql, userId, limit) {
+  return sql.getRows(
+    `SELECT ${ITEM_COLUMNS} FROM sync_items WHERE user_id = ? AND state = 'done' ORDER BY id DESC LIMIT ?`,
+    [userId, limit],
+  );
+}
