@@ -1,0 +1,26 @@
+import { Text } from 'react-native';
+import { COLORS, FONT_FAMILIES } from '../../constants/theme.js';
+import { useTextScale } from '../../context/TextScaleContext.jsx';
+
+const BODY_SIZE = 16;
+
+/** Like the system's own scaling, headings grow by the same number of points as body text, not in proportion. */
+export function buildTextStyle({ size, weight, color, scale }) {
+  const fontSize = Math.round(size + Math.min(size, BODY_SIZE) * (scale - 1));
+  const lineHeight = Math.round(fontSize * (size > 18 ? 1.3 : 1.45));
+  return { fontFamily: FONT_FAMILIES[weight], fontSize, lineHeight, color };
+}
+
+export function AppText({
+  size = 14,
+  weight = 'regular',
+  color = COLORS.text,
+  isCentered,
+  style,
+  ...textProps
+}) {
+  const textStyle = buildTextStyle({ size, weight, color, scale: useTextScale() });
+  if (isCentered) textStyle.textAlign = 'center';
+  // The scale already includes the system's setting.
+  return <Text allowFontScaling={false} style={[textStyle, style]} {...textProps} />;
+}

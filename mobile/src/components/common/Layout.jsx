@@ -1,0 +1,24 @@
+import { StyleSheet, View } from 'react-native';
+
+export function Column({ gap = 12, isFlexible, style, ...viewProps }) {
+  return <View style={[{ gap }, isFlexible && styles.flexible, style]} {...viewProps} />;
+}
+
+export function Row({ gap = 8, isWrapping, isSpread, isTopAligned, style, ...viewProps }) {
+  const modifiers = [
+    isWrapping && styles.wrapping,
+    isSpread && styles.spread,
+    isTopAligned && styles.topAligned,
+  ];
+  return <View style={[styles.row, { gap }, modifiers, style]} {...viewProps} />;
+}
+
+const styles = StyleSheet.create({
+  flexible: { flex: 1 },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  wrapping: { flexWrap: 'wrap' },
+  spread: { justifyContent: 'space-between' },
+  topAligned: { alignItems: 'flex-start' },
+});
+
+export const layoutStyles = StyleSheet.create({ fill: { flex: 1 }, shrink: { flexShrink: 1 } });

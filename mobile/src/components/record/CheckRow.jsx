@@ -1,0 +1,35 @@
+import { describeRecordSubject, joinDetails } from '@midrail/rules';
+import { useNavigation } from '@react-navigation/native';
+import { formatDateTime } from '../../utils/formatDate.js';
+import { Badge, ListRow, Row } from '../common/index.js';
+import { getResultStyle } from './resultStyle.js';
+
+export function SyncBadge({ isSynced }) {
+  return isSynced ? (
+    <Badge label="Synced" icon="cloud" />
+  ) : (
+    <Badge label="Waiting to send" icon="upload-cloud" tone="warning" />
+  );
+}
+
+/** A submitted check in a list. A team list names the person in place of the sync state. */
+export function CheckRow({ check, isTeamList }) {
+  const navigation = useNavigation();
+  const { label, tone, icon } = getResultStyle(check);
+  const needsAttention = check.counts.attention > 0 || check.followsStopIds.length > 0;
+  return (
+    <ListRow
+      icon={icon}
+      tone={tone}
+      title={describeRecordSubject(check)}
+      detail={joinDetails(isTeamList && check.userName, formatDateTime(check.submittedAt), check.siteName)}
+      onPress={() => navigation.navigate('Record', { checkId: check.id })}
+    >
+      <Row gap={6} isWrapping>
+        <Badge label={label} tone={tone} />
+        {tone === 'success' && needsAttention && <Badge label="Needs attention" tone="warning" />}
+        {!isTeamList && <SyncBadge isSynced={check.state === 'synced'} />}
+      </Row>
+    </ListRow>
+  );
+}

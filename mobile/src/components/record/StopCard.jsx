@@ -1,0 +1,49 @@
+import { isBlank, listStopTimeline, STOP_STATUS_LABELS } from '@midrail/rules';
+import { StyleSheet } from 'react-native';
+import { STOP_STATUS_STYLES } from '../../constants/statusStyles.js';
+import { COLORS } from '../../constants/theme.js';
+import { formatDateTime } from '../../utils/formatDate.js';
+import { AppText, Badge, Card, Column, IconLine, Row } from '../common/index.js';
+import { PhotoStrip } from '../photos/PhotoStrip.jsx';
+import { StopCause } from './StopCause.jsx';
+
+const EVENT_STYLES = {
+  raised: { icon: 'alert-octagon', color: COLORS.danger },
+  seen: { icon: 'eye', color: COLORS.secondary },
+  resumed: { icon: 'play-circle', color: COLORS.warning },
+  resolved: { icon: 'check-circle', color: COLORS.primary },
+};
+
+export function StopStatusBadge({ status }) {
+  return <Badge label={STOP_STATUS_LABELS[status]} {...STOP_STATUS_STYLES[status]} />;
+}
+
+/** A stop with its evidence and timeline. `isFollowed` marks one raised in an earlier, unsubmitted check. */
+export function StopCard({ stop, record = stop, isFollowed }) {
+  return (
+    <Card tone={STOP_STATUS_STYLES[stop.status].tone}>
+      <Row gap={6} isWrapping>
+        <StopStatusBadge status={stop.status} />
+        {isFollowed && <Badge label="Earlier stop on this job" />}
+      </Row>
+      <StopCause stop={stop} />
+      {!isBlank(stop.comment) && <AppText>{stop.comment}</AppText>}
+      <PhotoStrip photoIds={stop.photoIds} record={record} />
+      <Column gap={10} style={styles.timeline}>
+        {listStopTimeline(stop).map(({ type, occurredAt, text, note }) => (
+          <IconLine key={type} {...EVENT_STYLES[type]} gap={0}>
+            <AppText weight="medium">{text}</AppText>
+            {note && <AppText>{note}</AppText>}
+            <AppText size={12} color={COLORS.secondary}>
+              {formatDateTime(occurredAt)}
+            </AppText>
+          </IconLine>
+        ))}
+      </Column>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  timeline: { marginTop: 4, paddingTop: 12, borderTopWidth: 1, borderTopColor: COLORS.line },
+});
