@@ -44,6 +44,8 @@ export default [
       'import/no-named-as-default-member': 'off',
     },
   },
+  // The benchmark peers are installed only by `npm run bench`.
+  { files: ['bench/**'], rules: { 'import/no-unresolved': 'off' } },
   restrictImports(['rules/src/**'], REACT, { regex: '^node:', message: 'Rules must not do I/O.' }),
   restrictImports(['console/src/**', 'server/src/**', 'mobile/index.js']),
   restrictImports(

@@ -6,6 +6,7 @@ export * from './checkSummary.js';
 export * from './jsaIndex.js';
 export * from './labels.js';
 export * from './limits.js';
+export * from './passwords.js';
 export * from './photos.js';
 export * from './readings.js';
 export * from './stops.js';

@@ -50,3 +50,12 @@ export function joinDetails(...parts) {
 export function describeRecordSubject({ jsaTitle, assetName }) {
   return joinDetails(jsaTitle, assetName);
 }
+
+export function getInitials(displayName) {
+  const words = displayName.trim().split(/\s+/);
+  const initialWords = words.length > 1 ? [words[0], words.at(-1)] : words;
+  return initialWords
+    .map((word) => Array.from(word)[0])
+    .join('')
+    .toUpperCase();
+}

@@ -9,6 +9,7 @@ import { CheckRunnerScreen } from '../screens/CheckRunner/index.jsx';
 import { FindScreen } from '../screens/Find/index.jsx';
 import { HomeScreen } from '../screens/Home/index.jsx';
 import { JsaDetailScreen } from '../screens/JsaDetail/index.jsx';
+import { ProfileScreen } from '../screens/Profile/index.jsx';
 import { RecordScreen } from '../screens/Record/index.jsx';
 import { StopWorkScreen } from '../screens/StopWork/index.jsx';
 import { SummaryScreen } from '../screens/Summary/index.jsx';
@@ -49,6 +50,7 @@ export function AppNavigator() {
           getId={({ params }) => params.stopId}
           options={{ gestureEnabled: false, animation: 'none' }}
         />
+        <Stack.Screen name="Profile" component={ProfileScreen} />
         <Stack.Screen name="Summary" component={SummaryScreen} />
         <Stack.Screen name="Record" component={RecordScreen} getId={({ params }) => params.checkId} />
       </Stack.Navigator>

@@ -37,6 +37,12 @@ export async function createServices({ device, backend, clock = systemClock }) {
     );
   }
 
+  async function signOut() {
+    await session.signOut();
+    // Not awaited: sign-out works offline, and the token is revoked by whichever sync empties the queue.
+    syncAllUsers();
+  }
+
   await session.restoreSession();
   const { userId } = session.store.getState();
   if (userId && !connectivity.getState().isOnline) await session.expireIfStale(userId);
@@ -49,6 +55,7 @@ export async function createServices({ device, backend, clock = systemClock }) {
     session,
     subscribeToData: database.subscribe,
     openUserServices,
+    signOut,
     syncAllUsers,
     startSyncTriggers: () => startSyncTriggers({ device, clock, connectivity, syncAllUsers }),
   };

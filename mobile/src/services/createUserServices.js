@@ -9,6 +9,7 @@ import { createPhotoLibrary } from './photoLibrary.js';
 import { createProfile } from './profile.js';
 import { createRecords } from './records.js';
 import { createSearch } from './search.js';
+import { createQueueStatus } from './sync/queueStatus.js';
 import { createUserSync } from './sync/userSync.js';
 
 /** Builds the services of one user. Each reads only that user's rows and sends only that user's token. */
@@ -60,6 +61,7 @@ export async function createUserServices({ session, ...dependencies }, userId) {
     photoEvidence,
     photoLibrary,
     records,
+    queueStatus: createQueueStatus(scope, { sync, stopWork }),
     catalogue: createCatalogue(scope),
     search: createSearch(scope),
     drafts: createDrafts(scope, { checkStore, runner }),

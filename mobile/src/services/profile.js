@@ -2,7 +2,7 @@ import { getAccount } from '../storage/accounts.js';
 import { createStore } from './store.js';
 
 /** The user's cached profile. State: `{ user, sites }`. */
-export function createProfile({ userId, database }) {
+export function createProfile({ userId, database, backend, callWithToken }) {
   const store = createStore({ user: null, sites: [] });
 
   async function reloadProfile() {
@@ -11,5 +11,7 @@ export function createProfile({ userId, database }) {
     if (JSON.stringify({ user, sites }) !== JSON.stringify(store.getState())) store.setState({ user, sites });
   }
 
-  return { store, reloadProfile };
+  const changePassword = (passwords) => callWithToken((token) => backend.changePassword(token, passwords));
+
+  return { store, reloadProfile, changePassword };
 }

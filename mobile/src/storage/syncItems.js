@@ -12,7 +12,10 @@ const IS_WAITING_FOR_DEPENDENCY = `(kind = 'check' AND EXISTS (
 const BELONGS_TO_STOPPED_CHECK = `EXISTS (
   SELECT 1 FROM sync_items stop WHERE stop.check_id = sync_items.check_id AND stop.kind = 'stopEvent')`;
 
-const INSERT_ITEM = 'INSERT INTO sync_items (user_id, kind, ref_id, check_id, label) VALUES (?, ?, ?, ?, ?)';
+// A record can name a photo that is lost or that another phone took. This phone has nothing to send for those.
+const INSERT_ITEM = `
+  INSERT INTO sync_items (user_id, kind, ref_id, check_id, label) SELECT ?1, ?2, ?3, ?4, ?5
+  WHERE ?2 <> 'photo' OR EXISTS (SELECT 1 FROM photos WHERE id = ?3 AND upload_state = 'pending')`;
 
 /** Queues an item unless `refId` has been queued before. */
 export function enqueueItemOnce(sql, userId, { kind, refId, checkId, label }) {

@@ -23,3 +23,11 @@ export async function extendSession(db, tokenHash, expiresAt) {
 export async function deleteSession(db, tokenHash) {
   await db.query('DELETE FROM sessions WHERE token_hash = $1', [tokenHash]);
 }
+
+/** Ends every session of the user except the one with `keptTokenHash`, which may be null. */
+export async function deleteUserSessions(db, userId, keptTokenHash) {
+  await db.query('DELETE FROM sessions WHERE user_id = $1 AND token_hash IS DISTINCT FROM $2', [
+    userId,
+    keptTokenHash,
+  ]);
+}

@@ -41,3 +41,7 @@ export async function hasEverHadSite(db, userId, siteId) {
   ]);
   return rowCount > 0;
 }
+
+export async function updatePasswordHash(db, userId, passwordHash) {
+  await db.query('UPDATE users SET password_hash = $2 WHERE id = $1', [userId, passwordHash]);
+}

@@ -1,7 +1,8 @@
-import { loginSchema } from '@midrail/rules/src/schemas/auth.js';
+import { loginSchema, passwordChangeSchema } from '@midrail/rules/src/schemas/auth.js';
 import { Router } from 'express';
 import { requireSession } from '../middleware/requireSession.js';
 import { verifyCredentials } from '../services/credentials.js';
+import { changePassword } from '../services/passwordChange.js';
 import { pullChanges } from '../services/pull.js';
 import { createSession, revokeSession } from '../services/sessions.js';
 import { parseInput } from '../validation.js';
@@ -19,6 +20,16 @@ export function createAuthRoutes(context) {
 
   router.post('/auth/logout', requireSession(context), async (request, response) => {
     await revokeSession(context, request.token);
+    response.status(204).end();
+  });
+
+  router.post('/auth/password', requireSession(context), async (request, response) => {
+    const passwords = parseInput(passwordChangeSchema, request.body);
+    await changePassword(context, request.user, {
+      ...passwords,
+      token: request.token,
+      ipAddress: request.ip,
+    });
     response.status(204).end();
   });
 

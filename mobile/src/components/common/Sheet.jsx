@@ -45,6 +45,7 @@ export function ListSheet({ title, onClose, ...listProps }) {
   return (
     <SheetFrame title={title} onClose={onClose}>
       <FlatList
+        tabIndex={0}
         contentContainerStyle={screenStyles.content}
         keyboardShouldPersistTaps="handled"
         {...listProps}

@@ -51,7 +51,7 @@ export const RunnerHeader = memo(function RunnerHeader({
       <Row gap={10}>
         <IconButton label="Close check" icon="x" onPress={onClose} />
         <Touchable
-          aria-label={`Question ${position}. Show all questions`}
+          accessibilityHint="Shows all questions"
           style={layoutStyles.fill}
           onPress={() => onOpenOverlay('questions')}
         >

@@ -86,10 +86,11 @@ export function createCheckStore({ userId, database }, { onStopQueued }) {
 
   /** Applies the given rows in memory and commits them in one transaction. Resolves as `saveChanges` does. */
   function applyChanges({ check, answer, stop, addedPhoto, removedPhotoId }) {
+    // The photo row goes first, because queueing a stop queues only the photos that have one.
+    if (addedPhoto) addWrite(`photo:${addedPhoto.id}`, (sql) => insertPhoto(sql, userId, addedPhoto));
     if (check) stageCheck(check);
     if (answer) stageAnswer(answer);
     if (stop) stageStop(stop);
-    if (addedPhoto) addWrite(`photo:${addedPhoto.id}`, (sql) => insertPhoto(sql, userId, addedPhoto));
     if (removedPhotoId) addWrite(`photo:${removedPhotoId}`, (sql) => deletePhoto(sql, removedPhotoId));
     // A failure stays visible until a write succeeds.
     if (store.getState().saveStatus === 'saved') store.setState({ saveStatus: 'saving' });

@@ -33,6 +33,12 @@ export function createStopWork({ clock }, checkStore) {
     editedStops.forEach((stop) => applyChanges({ stop: reviseStop(stop, {}) }));
   }
 
+  /** Queues again each stop that has `photoId`, so that the server learns of a change to that photo. */
+  function resendStopsWithPhoto(photoId) {
+    const stops = checkStore.getState().stops.filter((stop) => stop.photoIds.includes(photoId));
+    return Promise.all(stops.map((stop) => applyChanges({ stop: reviseStop(stop, {}) })));
+  }
+
   /** Returns false, and changes nothing, while `findResumeErrors` finds any. */
   function resumeWork(stopId, advice) {
     const stop = getStop(stopId);
@@ -45,5 +51,5 @@ export function createStopWork({ clock }, checkStore) {
     return true;
   }
 
-  return { findLinkedAnswer, openStop, setStopComment, finishStopEdits, resumeWork };
+  return { findLinkedAnswer, openStop, setStopComment, finishStopEdits, resendStopsWithPhoto, resumeWork };
 }

@@ -23,8 +23,11 @@ export function createWriteBuffer(database) {
   });
 
   return {
-    /** Buffers `write(sql)`, replacing any earlier write with the same `key`. */
-    addWrite: (key, write) => pendingWrites.set(key, write),
+    /** Buffers `write(sql)` after all others, and drops any earlier write with the same `key`. */
+    addWrite(key, write) {
+      pendingWrites.delete(key);
+      pendingWrites.set(key, write);
+    },
     hasPendingWrites: () => pendingWrites.size > 0,
     flushWrites,
   };
