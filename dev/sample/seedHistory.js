@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { checkSchema, stopEventSchema } from '@midrail/rules/src/schemas/records.js';
 import { submitCheck } from '@midrail/server/src/services/checkSubmission.js';
 import { storePhoto } from '@midrail/server/src/services/photos.js';
+import { reviewStop } from '@midrail/server/src/services/stopReview.js';
 import { submitStop } from '@midrail/server/src/services/stopSubmission.js';
 import { drawPhoto } from './drawPhoto.js';
 import { FINDINGS } from './findings.js';
@@ -57,11 +58,18 @@ async function seedFinding(context, { users, jsas }, finding, dateTime) {
     });
   }
   if (finding.stop) {
-    const { adviser } = finding.stop;
+    const { adviser, note } = finding.stop;
     const resumption = adviser && { adviser, resumedAt: resumedAt.toISO() };
     const stop = buildStop(jsa, { questionIndex, checkId, assetId, raisedAt, ...evidence });
     await submitStop(fixClock(context, dateTime), user, stopEventSchema.parse(stop));
     if (!resumption) return;
+    const supervisor = Object.values(users).find(({ displayName }) => displayName === adviser);
+    const seenAt = dateTime.plus({ minutes: 2 + (finding.daysAgo % 7) });
+    await reviewStop(fixClock(context, seenAt), supervisor, stop.id, { seen: true });
+    if (note) {
+      const resolution = { status: 'resolved', supervisorNote: note };
+      await reviewStop(fixClock(context, resumedAt.plus({ minutes: 20 })), supervisor, stop.id, resolution);
+    }
     await submitStop(fixClock(context, resumedAt), user, stopEventSchema.parse({ ...stop, ...resumption }));
   }
   await seedCheck(context, {

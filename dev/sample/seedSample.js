@@ -14,4 +14,7 @@ export async function seedSample(liveContext) {
   );
   await seedHistory(context, catalogue, today);
   await seedSchedules(context, catalogue, today);
+  await context.pool.query('UPDATE alerts SET is_read = true WHERE created_at < $1', [
+    today.minus({ days: 2 }).toISO(),
+  ]);
 }

@@ -17,7 +17,7 @@ const DEFAULT_PHONE_PORT = 8081;
 
 const printingMailer = {
   async sendMail({ to, subject, text }) {
-    console.log(`[mail] To: ${to}\n[mail] Subject: ${subject}\n${text}\n`);
+    console.log(`[mail] To: ${to.address}\n[mail] Subject: ${subject}\n${text}\n`);
   },
 };
 

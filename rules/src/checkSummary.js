@@ -1,8 +1,6 @@
 import { findAnswerProblem, getAnswerOutcome, isCriticalQuestion } from './answers.js';
 import { listQuestionEntries } from './jsaIndex.js';
-import { RESULT_LABELS } from './labels.js';
 import { LIMITS } from './limits.js';
-import { formatCount } from './text.js';
 
 function evaluateEntry(entry, answer) {
   const outcome = getAnswerOutcome(entry.question, answer?.value);
@@ -50,38 +48,6 @@ export function summarizeRecord({ id, jsa, answers, stopEvents }) {
   return summarizeCheck({ jsa, answers, hasStop: stopEvents.some((stop) => stop.checkId === id) });
 }
 
-function describeFailures({ failed, failedReadings }) {
-  const failedControls = failed - failedReadings;
-  return [
-    failedControls > 0 && `${formatCount(failedControls, 'control was', 'controls were')} not in place`,
-    failedReadings > 0 && `${formatCount(failedReadings, 'reading was', 'readings were')} out of range`,
-  ]
-    .filter(Boolean)
-    .join(' and ');
-}
-
-/** Returns `{ label, reason, tone }` for a check, so that every list and record words it alike. */
-export function describeResult({ result, counts }) {
-  const label = RESULT_LABELS[result];
-  if (result === 'stopped') return { label, reason: 'Work was stopped during this check', tone: 'danger' };
-  if (result === 'fail') return { label, reason: describeFailures(counts), tone: 'warning' };
-  if (counts.unverified > 0) {
-    const reason = `${formatCount(counts.unverified, 'critical control')} not verified`;
-    return { label: `${label}, ${reason}`, reason, tone: 'warning' };
-  }
-  const reason =
-    counts.attention > 0
-      ? `${formatCount(counts.attention, 'answer needs', 'answers need')} attention`
-      : 'No control failed';
-  return { label, reason, tone: 'success' };
-}
-
 export function isDraftStale({ firstAnsweredAt }, nowMs) {
   return firstAnsweredAt !== null && nowMs - Date.parse(firstAnsweredAt) > LIMITS.staleDraftMs;
 }
-
-export function describeLocation({ locationMissing, lat, lng }) {
-  return locationMissing ? 'No location recorded' : `${lat.toFixed(5)}, ${lng.toFixed(5)}`;
-}
-
-export const CLOCK_FLAG_MESSAGE = "The phone's clock may have been wrong.";

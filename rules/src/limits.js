@@ -22,5 +22,7 @@ export const LIMITS = {
   loginFailureWindowMs: 15 * MINUTE_MS,
   phoneSessionMs: 30 * DAY_MS,
   consoleSessionMs: 12 * HOUR_MS,
+  recentRecordMs: 30 * DAY_MS,
+  stopEscalationMs: 15 * MINUTE_MS,
   staleDraftMs: 12 * HOUR_MS,
 };

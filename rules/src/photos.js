@@ -10,3 +10,8 @@ export function getPhotoAbsence(record, photoId) {
 }
 
 export const PHOTO_ABSENCE_LABELS = { lost: 'Photo lost', pending: 'Photo on its way' };
+
+/** Lists each photo of a full check record once, whether an answer or a stop has it. */
+export function listRecordPhotoIds({ answers, stopEvents }) {
+  return [...new Set([...answers, ...stopEvents].flatMap((owner) => owner.photoIds))];
+}

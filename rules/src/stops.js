@@ -3,6 +3,8 @@ import { LIMITS } from './limits.js';
 import { describeRange } from './readings.js';
 import { findLengthError, isBlank } from './text.js';
 
+export const MISSING_NOTE_MESSAGE = 'Say what was done to make the work safe.';
+
 export function getStopStatus({ resolvedAt, resumedAt }) {
   if (resolvedAt) return 'resolved';
   return resumedAt ? 'resumed' : 'open';

@@ -1,4 +1,5 @@
 import { createLogger } from './logger.js';
+import { createMailer } from './mailer.js';
 import { openContext, startServer } from './server.js';
 import { parseSettings, readEnvironment } from './settings.js';
 import { runCommand } from './startupError.js';
@@ -6,7 +7,7 @@ import { runCommand } from './startupError.js';
 await runCommand(async () => {
   const settings = parseSettings(readEnvironment());
   const logger = createLogger();
-  const context = await openContext({ settings, logger });
+  const context = await openContext({ settings, logger, mailer: createMailer(settings) });
   const server = await startServer(context);
   logger.info({ port: server.port }, 'Listening');
 

@@ -4,6 +4,7 @@ import { createApp } from './app.js';
 import { createContext } from './context.js';
 import { connectDatabase } from './database/connect.js';
 import { migrateDatabase } from './database/migrate.js';
+import { startJobRunner } from './jobs/jobRunner.js';
 import { StartupError } from './startupError.js';
 
 /** Connects to `settings.databaseUrl`, migrates it and returns the service context. */
@@ -13,7 +14,7 @@ export async function openContext({ settings, logger, clock, mailer }) {
   return createContext({ pool, logger, settings, clock, mailer });
 }
 
-/** Listens on `context.settings.port`. Returns `{ port, close }`; `close` waits for open requests. */
+/** Starts the API and the background jobs. Returns `{ port, close }`; `close` waits for open requests. */
 export async function startServer(context, { host } = {}) {
   const { port } = context.settings;
   const httpServer = createServer(createApp(context)).listen(port, host);
@@ -22,11 +23,12 @@ export async function startServer(context, { host } = {}) {
   } catch (error) {
     throw new StartupError(`Cannot listen on port ${port} (${error.code}). Set PORT to a free port.`);
   }
+  const jobRunner = await startJobRunner(context);
   return {
     port: httpServer.address().port,
     async close() {
       httpServer.close();
-      await once(httpServer, 'close');
+      await Promise.all([once(httpServer, 'close'), jobRunner.stop()]);
     },
   };
 }

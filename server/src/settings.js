@@ -9,13 +9,19 @@ const EXPECTED_VALUES = {
   DATABASE_URL: 'a PostgreSQL address, such as postgres://user:password@host:5432/midrail',
   PORT: 'a port number from 0 to 65535',
   PUBLIC_URL: 'the address that people open, such as https://midrail.example.com',
+  SMTP_URL: 'a mail server address, such as smtps://user:password@mail.example.com',
+  MAIL_FROM: 'the sender of alert e-mails, such as midrail@example.com',
 };
 
-const environmentSchema = z.object({
-  DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//),
-  PORT: z.coerce.number().int().min(0).max(65535).default(4000),
-  PUBLIC_URL: z.url({ protocol: /^https?$/ }).optional(),
-});
+const environmentSchema = z
+  .object({
+    DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//),
+    PORT: z.coerce.number().int().min(0).max(65535).default(4000),
+    PUBLIC_URL: z.url({ protocol: /^https?$/ }).optional(),
+    SMTP_URL: z.url({ protocol: /^smtps?$/ }).optional(),
+    MAIL_FROM: z.string().includes('@').optional(),
+  })
+  .refine(({ SMTP_URL, MAIL_FROM }) => !SMTP_URL || MAIL_FROM, { path: ['MAIL_FROM'] });
 
 /** Returns the process environment over the values in .env. Empty values count as unset. */
 export function readEnvironment() {
@@ -34,6 +40,8 @@ export function parseSettings(environment) {
   return {
     databaseUrl: data.DATABASE_URL,
     port: data.PORT,
+    smtpUrl: data.SMTP_URL,
+    mailFrom: data.MAIL_FROM,
     publicUrl: (data.PUBLIC_URL ?? `http://localhost:${data.PORT}`).replace(/\/+$/, ''),
   };
 }

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { LIMITS } from '../limits.js';
+import { MISSING_NOTE_MESSAGE } from '../stops.js';
 import {
   createRequiredTextSchema,
   hasUniqueValues,
@@ -72,3 +73,17 @@ export const photoFieldsSchema = z.object({
   checkId: idSchema,
   takenAt: makeNullable(timestampSchema),
 });
+
+export const stopReviewSchema = z
+  .object({
+    seen: z.literal(true).optional(),
+    status: z.literal('resolved').optional(),
+    supervisorNote: createRequiredTextSchema(MISSING_NOTE_MESSAGE).optional(),
+  })
+  .refine(({ seen, status }) => seen || status, 'Either seen or status is required')
+  .refine(({ status, supervisorNote }) => !status || supervisorNote, {
+    path: ['supervisorNote'],
+    error: MISSING_NOTE_MESSAGE,
+  });
+
+export const alertIdsSchema = z.object({ ids: idListSchema });

@@ -1,4 +1,5 @@
 import { fileURLToPath } from 'node:url';
+import { runMigrations as migrateJobQueue } from 'graphile-worker';
 import { runner } from 'node-pg-migrate';
 
 const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../migrations', import.meta.url));
@@ -19,4 +20,5 @@ export async function migrateDatabase({ pool, logger }) {
   } finally {
     client.release();
   }
+  await migrateJobQueue({ pgPool: pool });
 }

@@ -56,6 +56,15 @@ CREATE TABLE jsa_versions (
 );
 CALL make_append_only('jsa_versions');
 
+-- The controls of each JSA's latest version, replaced at every publish.
+CREATE TABLE published_controls (
+  jsa_id uuid NOT NULL REFERENCES jsas,
+  control_id uuid NOT NULL,
+  description text NOT NULL,
+  critical boolean NOT NULL,
+  PRIMARY KEY (jsa_id, control_id)
+);
+
 CREATE TABLE jsa_assets (
   jsa_id uuid NOT NULL REFERENCES jsas,
   asset_id uuid NOT NULL REFERENCES assets,

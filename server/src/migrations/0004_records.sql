@@ -10,6 +10,8 @@ CREATE TABLE checks (
   asset_id uuid REFERENCES assets,
   schedule_id uuid REFERENCES schedules,
   schedule_due_at timestamptz,
+  -- { answeredIndex, nextIndex }. Indexes, unlike timestamps, survive a change of the site's time zone.
+  schedule_completion jsonb,
   started_at timestamptz NOT NULL,
   submitted_at timestamptz NOT NULL,
   received_at timestamptz(3) NOT NULL,
@@ -19,6 +21,9 @@ CREATE TABLE checks (
   -- The result of the answers alone. check_records.result adds stops, which can arrive later.
   answers_result text NOT NULL CHECK (answers_result IN ('pass', 'fail')),
   counts jsonb NOT NULL,
+  verified_control_ids uuid[] NOT NULL,
+  failed_control_ids uuid[] NOT NULL,
+  skipped_control_ids uuid[] NOT NULL,
   follows_stop_ids uuid[] NOT NULL,
   lost_photo_ids uuid[] NOT NULL,
   CHECK ((lat IS NULL) = (lng IS NULL)),
@@ -28,6 +33,8 @@ CREATE TABLE checks (
 CREATE INDEX ON checks (user_id, received_at, id);
 CREATE INDEX ON checks (site_id, received_at, id);
 CREATE INDEX ON checks (org_id, received_at, id);
+CREATE INDEX ON checks (jsa_id, received_at, id);
+CREATE INDEX ON checks (schedule_id) WHERE schedule_id IS NOT NULL;
 CREATE INDEX ON checks (user_id) WHERE follows_stop_ids <> '{}';
 CALL make_append_only('checks');
 
@@ -83,6 +90,7 @@ CREATE TABLE stop_events (
 );
 CREATE INDEX ON stop_events (check_id, user_id);
 CREATE INDEX ON stop_events (user_id, received_at);
+CREATE INDEX ON stop_events (control_id, received_at);
 CREATE INDEX ON stop_events (site_id, received_at);
 CREATE INDEX ON stop_events (org_id, received_at, id);
 CALL make_append_only('stop_events');

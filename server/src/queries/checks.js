@@ -10,11 +10,14 @@ const INSERT_CHECK = `
   WITH new_check AS (
     INSERT INTO checks (id, org_id, site_id, user_id, jsa_id, jsa_version, asset_id, schedule_id, schedule_due_at,
       started_at, submitted_at, received_at, clock_flagged, lat, lng, answers_result, counts,
-      follows_stop_ids, lost_photo_ids)
+      follows_stop_ids, lost_photo_ids, schedule_completion, verified_control_ids, failed_control_ids,
+      skipped_control_ids)
     SELECT * FROM json_to_record($1) AS input (id uuid, "orgId" uuid, "siteId" uuid, "userId" uuid, "jsaId" uuid,
       "jsaVersion" int, "assetId" uuid, "scheduleId" uuid, "scheduleDueAt" timestamptz, "startedAt" timestamptz,
       "submittedAt" timestamptz, "receivedAt" timestamptz, "clockFlagged" boolean, lat float8, lng float8,
-      "answersResult" text, counts jsonb, "followsStopIds" uuid[], "lostPhotoIds" uuid[])
+      "answersResult" text, counts jsonb, "followsStopIds" uuid[], "lostPhotoIds" uuid[],
+      "scheduleCompletion" jsonb, "verifiedControlIds" uuid[], "failedControlIds" uuid[],
+      "skippedControlIds" uuid[])
     ON CONFLICT (id) DO NOTHING RETURNING id
   )
   INSERT INTO answers (check_id, id, question_id, question_index, control_id, value, outcome, comment,

@@ -26,3 +26,12 @@ export function findJsaVersion(db, jsaId, version) {
     [jsaId, version],
   );
 }
+
+export async function replacePublishedControls(db, jsaId, controls) {
+  await db.query('DELETE FROM published_controls WHERE jsa_id = $1', [jsaId]);
+  await db.query(
+    `INSERT INTO published_controls (jsa_id, control_id, description, critical)
+     SELECT $1, * FROM json_to_recordset($2) AS input (id uuid, description text, critical boolean)`,
+    [jsaId, JSON.stringify(controls)],
+  );
+}

@@ -1,4 +1,4 @@
-import { queryRow } from '../database/rows.js';
+import { queryRow, queryRows } from '../database/rows.js';
 
 export function findActiveCredentials(db, email) {
   return queryRow(db, 'SELECT id, password_hash FROM users WHERE email = $1 AND active', [email]);
@@ -44,4 +44,14 @@ export async function hasEverHadSite(db, userId, siteId) {
 
 export async function updatePasswordHash(db, userId, passwordHash) {
   await db.query('UPDATE users SET password_hash = $2 WHERE id = $1', [userId, passwordHash]);
+}
+
+/** Lists everyone who has, or has had, one of `siteIds`. */
+export function listSitePeople(db, siteIds) {
+  return queryRows(
+    db,
+    `SELECT id, display_name FROM users
+     WHERE id IN (SELECT user_id FROM site_grants WHERE site_id = ANY ($1)) ORDER BY display_name`,
+    [siteIds],
+  );
 }

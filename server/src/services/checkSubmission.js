@@ -1,8 +1,11 @@
-import { summarizeCheck } from '@midrail/rules';
+import { classifyControls, summarizeCheck } from '@midrail/rules';
+import { runTransaction } from '../database/transactions.js';
 import { ConflictError, ValidationError } from '../errors.js';
 import { findCheck, insertCheck, listAnswers } from '../queries/checks.js';
 import { createFieldError } from '../validation.js';
+import { alertCriticalFailure } from './alerts.js';
 import { hasImplausibleTime, verifyRecordOrigin } from './recordOrigin.js';
+import { resolveScheduleFields, updateScheduleProgress } from './scheduleProgress.js';
 
 function assertAnswersComplete(entries, answers) {
   const details = entries
@@ -40,6 +43,7 @@ async function storeCheck(context, user, { answers, ...check }) {
     clockFlagged: hasImplausibleTime(deviceTimes, jsa, receivedAt),
     answersResult: result,
     counts,
+    ...classifyControls(entries),
   };
   const answerRows = entries.map(({ answer, question, index, outcome }) => ({
     ...answer,
@@ -47,7 +51,21 @@ async function storeCheck(context, user, { answers, ...check }) {
     controlId: question.controlId,
     outcome,
   }));
-  return insertCheck(context.pool, checkRow, answerRows);
+  const failedCriticalControls = entries
+    .filter(({ control, outcome }) => control?.critical && outcome === 'fail')
+    .map((entry) => entry.control);
+
+  // Most checks have no side effect, and one statement needs no transaction.
+  if (!check.scheduleId && failedCriticalControls.length === 0) {
+    return insertCheck(context.pool, { ...checkRow, scheduleDueAt: null }, answerRows);
+  }
+  return runTransaction(context.pool, async (client) => {
+    const scheduleFields = await resolveScheduleFields(client, checkRow);
+    if (!(await insertCheck(client, { ...checkRow, ...scheduleFields }, answerRows))) return false;
+    if (scheduleFields.scheduleId) await updateScheduleProgress(client, scheduleFields.scheduleId);
+    await alertCriticalFailure(context, client, check.id, failedCriticalControls);
+    return true;
+  });
 }
 
 /** Stores a parsed check once. Returns `{ check, isNew }`, where `check` is the stored record. */

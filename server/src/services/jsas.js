@@ -1,3 +1,4 @@
+import { listControls } from '@midrail/rules';
 import { findJsaProblems } from '@midrail/rules/src/jsaValidity.js';
 import { ConflictError, NotFoundError, ValidationError } from '../errors.js';
 import {
@@ -10,7 +11,7 @@ import {
   updateJsaStamp,
   upsertControlOwner,
 } from '../queries/jsas.js';
-import { insertJsaVersion } from '../queries/jsaVersions.js';
+import { insertJsaVersion, replacePublishedControls } from '../queries/jsaVersions.js';
 import { changeCatalogue } from './catalogueChange.js';
 
 /** Runs `operation(client, jsa)` as a catalogue change that phones pull. */
@@ -67,6 +68,8 @@ export function publishJsa(context, actor, jsaId) {
       publishedAt: context.clock.now(),
       publishedBy: actor.id,
     });
+    const controls = listControls(jsa.draft).map((entry) => entry.control);
+    await replacePublishedControls(client, jsaId, controls);
     return markJsaPublished(client, jsaId, version);
   });
 }

@@ -35,8 +35,8 @@ async function canReadPhoto(context, user, photo) {
   if (!check && stops.length === 0) return photo.userId === user.id;
 
   const permissions = await Promise.all([
-    canReadCheck(context, user, check),
-    ...stops.map((stop) => canReadStop(context, user, stop)),
+    canReadCheck(context.pool, user, check),
+    ...stops.map((stop) => canReadStop(context.pool, user, stop)),
   ]);
   return permissions.includes(true);
 }
@@ -52,7 +52,7 @@ export async function describePhotos({ pool }, { userId, photoIds, lostPhotoIds 
   if (photoIds.length === 0) return [];
   const storedPhotos = await listUserPhotos(pool, userId, photoIds);
   const photosById = new Map(storedPhotos.map((photo) => [photo.id, describeStoredPhoto(photo)]));
-  return [...new Set(photoIds)].map(
+  return photoIds.map(
     (id) =>
       photosById.get(id) ?? {
         id,

@@ -1,12 +1,13 @@
 import { hash } from 'node:crypto';
-import { DAY_MS, digestAssetCode, listControls } from '@midrail/rules';
+import { digestAssetCode, LIMITS, listControls } from '@midrail/rules';
 import { readSnapshot } from '../database/transactions.js';
 import { findPullStamps, listChangedAssets, listChangedJsas, listOtherSiteCodes } from '../queries/pull.js';
+import { countChecks } from '../queries/recordLists.js';
 import { listSitesByIds } from '../queries/sites.js';
 import { listCurrentUserStops } from '../queries/stops.js';
 import { findUser } from '../queries/users.js';
-
-const RECENT_PERIOD_MS = 30 * DAY_MS;
+import { listStopNotices, listUserAlerts } from './alertFeed.js';
+import { listUserSchedules } from './scheduleFeed.js';
 
 const hashText = (text) => hash('sha256', text);
 
@@ -52,7 +53,7 @@ export function pullChanges({ pool, clock }, userId, requestedSince) {
     // A stamp ahead of the server's means that the database was restored from a backup.
     const isFull = !requestedSince || requestedSince < sitesUpdatedAt || requestedSince > updatedAt;
     const since = isFull ? null : requestedSince;
-    const recentSince = new Date(clock.now() - RECENT_PERIOD_MS);
+    const recentSince = new Date(clock.now() - LIMITS.recentRecordMs);
     return {
       updatedAt,
       isFull,
@@ -60,7 +61,12 @@ export function pullChanges({ pool, clock }, userId, requestedSince) {
       sites: await listSitesByIds(client, user.siteIds),
       ...(await pullAssets(client, user, since)),
       ...(await pullJsas(client, user, since)),
-      stopEvents: await listCurrentUserStops(client, user, recentSince),
+      // A full pull may be a new phone's, whose History needs the older stops too.
+      stopEvents: await listCurrentUserStops(client, user, isFull ? '-infinity' : recentSince),
+      stopNotices: await listStopNotices(client, user),
+      alerts: await listUserAlerts(client, user, recentSince),
+      schedules: await listUserSchedules(client, user, clock.now()),
+      checkCount: await countChecks(client, { userId, siteIds: user.siteIds }),
     };
   });
 }

@@ -9,23 +9,23 @@ async function canReadRecord(user, record, checkOwnership) {
   return record.userId === user.id || user.role === 'supervisor' || checkOwnership();
 }
 
-export function canReadCheck({ pool }, user, check) {
-  return canReadRecord(user, check, () => isOwnerOfCheckedControl(pool, user.id, check));
+export function canReadCheck(db, user, check) {
+  return canReadRecord(user, check, () => isOwnerOfCheckedControl(db, user.id, check));
 }
 
-export function canReadStop({ pool }, user, stop) {
-  return canReadRecord(user, stop, () => isOwnerOfControl(pool, user.id, stop));
+export function canReadStop(db, user, stop) {
+  return canReadRecord(user, stop, () => isOwnerOfControl(db, user.id, stop));
 }
 
 // An unreadable record is a 404, so that the reply does not reveal that it exists.
 export async function getReadableCheck(context, user, checkId) {
   const check = await findCheck(context.pool, checkId);
-  if (!(await canReadCheck(context, user, check))) throw new NotFoundError();
+  if (!(await canReadCheck(context.pool, user, check))) throw new NotFoundError();
   return check;
 }
 
 export async function getReadableStop(context, user, stopId) {
   const stop = await findStop(context.pool, stopId);
-  if (!(await canReadStop(context, user, stop))) throw new NotFoundError();
+  if (!(await canReadStop(context.pool, user, stop))) throw new NotFoundError();
   return stop;
 }

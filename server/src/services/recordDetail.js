@@ -1,3 +1,4 @@
+import { listRecordPhotoIds } from '@midrail/rules';
 import { listAnswers } from '../queries/checks.js';
 import { listCheckStops } from '../queries/stops.js';
 import { loadJsaVersion } from './jsaVersions.js';
@@ -12,7 +13,7 @@ export async function loadCheckDetail(context, check) {
   ]);
   const photos = await describePhotos(context, {
     userId: check.userId,
-    photoIds: [...answers, ...stopEvents].flatMap((owner) => owner.photoIds),
+    photoIds: listRecordPhotoIds({ answers, stopEvents }),
     lostPhotoIds: [check, ...stopEvents].flatMap((record) => record.lostPhotoIds),
   });
   return { ...check, answers, jsa, stopEvents, photos };

@@ -9,6 +9,7 @@ import {
   lockStop,
 } from '../queries/stops.js';
 import { createFieldError } from '../validation.js';
+import { alertStop } from './alerts.js';
 import { hasImplausibleTime, verifyRecordOrigin } from './recordOrigin.js';
 
 function getStopCause(jsa, questionId) {
@@ -52,6 +53,8 @@ export async function submitStop(context, user, input) {
     if (storedStop.userId !== user.id) throw new ConflictError();
 
     await appendStopFacts(client, { input, storedStop, jsa, receivedAt });
-    return { stop: await findStop(client, input.id), isNew };
+    const stop = await findStop(client, input.id);
+    if (isNew) await alertStop(context, client, stop);
+    return { stop, isNew };
   });
 }

@@ -1,0 +1,71 @@
+import { queryRow, queryRows } from '../database/rows.js';
+
+// The largest value that graphile-worker stores. At its longest backoff, that is decades of retries.
+const MAX_EMAIL_ATTEMPTS = 32767;
+
+/** Inserts `alert` once for each of `userIds`, and returns the ids of the new rows. */
+export async function insertAlerts(db, userIds, alert) {
+  const { orgId, siteId, kind, stopId = null, checkId = null, title, body, createdAt } = alert;
+  const { rows } = await db.query(
+    `INSERT INTO alerts (user_id, org_id, site_id, kind, stop_id, check_id, title, body, created_at)
+     SELECT unnest($1::uuid[]), $2, $3, $4, $5, $6, $7, $8, $9 ON CONFLICT DO NOTHING RETURNING id`,
+    [userIds, orgId, siteId, kind, stopId, checkId, title, body, createdAt],
+  );
+  return rows.map((row) => row.id);
+}
+
+export async function enqueueAlertEmails(db, alertIds) {
+  await db.query(
+    `SELECT graphile_worker.add_job('sendAlertEmail', json_build_object('alertId', id), max_attempts => $2)
+     FROM unnest($1::uuid[]) AS id`,
+    [alertIds, MAX_EMAIL_ATTEMPTS],
+  );
+}
+
+/** Lists `{ id, role }` of the site's supervisors and the owners of `controlIds`, except the record's author. */
+export function listAlertRecipients(db, { siteId, jsaId, userId }, controlIds) {
+  return queryRows(
+    db,
+    `SELECT u.id, u.role FROM site_grants g JOIN users u ON u.id = g.user_id
+     WHERE g.site_id = $1 AND NOT g.revoked AND u.active AND u.id <> $2 AND (u.role = 'supervisor'
+       OR u.id IN (SELECT owner_user_id FROM control_owners WHERE jsa_id = $3 AND control_id = ANY ($4)))`,
+    [siteId, userId, jsaId, controlIds],
+  );
+}
+
+export function listAdministrators(db, orgId) {
+  return queryRows(db, 'SELECT id FROM users WHERE org_id = $1 AND is_admin AND active', [orgId]);
+}
+
+/** An administrator's escalations are listed for every site. Other alerts follow the user's sites. */
+export function listRecentAlerts(db, user, { since, limit }) {
+  return queryRows(
+    db,
+    `SELECT id, kind, site_id, stop_id, check_id, title, body, created_at, is_read FROM alerts
+     WHERE user_id = $1 AND created_at > $2 AND CASE kind WHEN 'escalation' THEN $3 ELSE site_id = ANY ($4) END
+     ORDER BY created_at DESC, id LIMIT $5`,
+    [user.id, since, user.isAdmin, user.siteIds, limit],
+  );
+}
+
+export async function updateAlertsAsRead(db, userId, alertIds) {
+  await db.query('UPDATE alerts SET is_read = true WHERE user_id = $1 AND id = ANY ($2)', [userId, alertIds]);
+}
+
+export function findUnsentAlert(db, alertId) {
+  return queryRow(
+    db,
+    `SELECT a.*, u.email, u.display_name, u.is_admin, sites.time_zone
+     FROM alerts a JOIN users u ON u.id = a.user_id JOIN sites ON sites.id = a.site_id
+     WHERE a.id = $1 AND a.emailed_at IS NULL AND u.active`,
+    [alertId],
+  );
+}
+
+export async function updateAlertDelivery(db, alertId, { emailedAt = null, emailError = null }) {
+  await db.query('UPDATE alerts SET emailed_at = coalesce(emailed_at, $2), email_error = $3 WHERE id = $1', [
+    alertId,
+    emailedAt,
+    emailError,
+  ]);
+}
