@@ -24,3 +24,19 @@ export const screenReader = {
   announceText: (text) => logDeviceCall('announceText', text),
   focusElement: (element) => element.tabIndex >= 0 && element.focus(),
 };
+
+export const backgroundSync = {
+  /** Dispatching a "backgroundsync" event on the window runs the task. */
+  registerTask: (runTask) => window.addEventListener('backgroundsync', () => runTask()),
+};
+
+/** Opens the browser's print dialog, which can save the page as a PDF. */
+export async function sharePdf({ html, fileName }) {
+  logDeviceCall('sharePdf', { html, fileName });
+  const frame = Object.assign(document.createElement('iframe'), { hidden: true, srcdoc: html });
+  frame.addEventListener('load', () => {
+    frame.contentWindow.addEventListener('afterprint', () => frame.remove());
+    frame.contentWindow.print();
+  });
+  document.body.append(frame);
+}

@@ -43,6 +43,10 @@ export function createMemoryBackend(jsa) {
       jsas: since ? [] : [jsa],
       retiredJsaIds: [],
       stopEvents: [...stops.values()],
+      stopNotices: [],
+      alerts: [],
+      schedules: [],
+      checkCount: checks.size,
     };
   }
 

@@ -1,5 +1,6 @@
 import { getAccount } from '../storage/accounts.js';
 import { findJsaListing, findJsaVersion, listAssetsByIds } from '../storage/catalogue.js';
+import { readPulledList } from '../storage/pulledLists.js';
 
 /** Reads the user's cached JSAs and assets. */
 export function createCatalogue({ userId, database }) {
@@ -15,6 +16,8 @@ export function createCatalogue({ userId, database }) {
   }
 
   return {
+    /** Other people's unresolved stops at the user's sites. */
+    listStopNotices: () => database.read((sql) => readPulledList(sql, userId, 'stopNotices')),
     getJsaListing: (jsaId) => database.read((sql) => findJsaListing(sql, userId, jsaId)),
     /** Resolves to `{ jsa, site, assets }`, or null once the JSA is retired or outside the user's sites. */
     getJsaDetail: (jsaId) => database.read((sql) => readJsaDetail(sql, jsaId)),

@@ -4,6 +4,7 @@ import { requeueSendingItems } from '../storage/syncItems.js';
 import { systemClock } from './clock.js';
 import { createUserServices } from './createUserServices.js';
 import { memoizeAsync } from './memoizeAsync.js';
+import { createNotifier } from './notifier.js';
 import { loadPreferences } from './preferences.js';
 import { createSession } from './session/session.js';
 import { createStore } from './store.js';
@@ -16,8 +17,9 @@ export async function createServices({ device, backend, clock = systemClock }) {
   const preferences = await loadPreferences(database);
   const connectivity = createStore({ isOnline: await device.network.isConnected() });
   const session = createSession({ database, device, backend, clock });
+  const notifier = createNotifier({ database, device, clock, session });
   const getUserServices = memoizeAsync((userId) =>
-    createUserServices({ database, device, backend, clock, connectivity, session }, userId),
+    createUserServices({ database, device, backend, clock, connectivity, session, notifier }, userId),
   );
 
   /** Returns the services of the user who has signed in. They may date from an earlier sign-in. */
@@ -44,6 +46,11 @@ export async function createServices({ device, backend, clock = systemClock }) {
   }
 
   await session.restoreSession();
+  // Phones are shared, so a session that ends in any way leaves no notification or cached photo behind.
+  session.store.subscribe(() => {
+    notifier.refreshNotifications();
+    if (!session.store.getState().userId) device.imageCache.clearImages();
+  });
   const { userId } = session.store.getState();
   if (userId && !connectivity.getState().isOnline) await session.expireIfStale(userId);
 
@@ -51,6 +58,7 @@ export async function createServices({ device, backend, clock = systemClock }) {
     device,
     clock,
     connectivity,
+    notifier,
     preferences,
     session,
     subscribeToData: database.subscribe,

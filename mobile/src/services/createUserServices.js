@@ -1,3 +1,5 @@
+import { createAlerts } from './alerts.js';
+import { createAssets } from './assets.js';
 import { createCatalogue } from './catalogue.js';
 import { createCheckStore } from './checks/checkStore.js';
 import { createDrafts } from './checks/drafts.js';
@@ -7,13 +9,17 @@ import { createStopWork } from './checks/stopWork.js';
 import { createSubmission } from './checks/submission.js';
 import { createPhotoLibrary } from './photoLibrary.js';
 import { createProfile } from './profile.js';
+import { createRecordSharing } from './recordSharing.js';
 import { createRecords } from './records.js';
+import { readSchedules } from './schedules.js';
 import { createSearch } from './search.js';
+import { downloadHistory } from './sync/downloadHistory.js';
 import { createQueueStatus } from './sync/queueStatus.js';
 import { createUserSync } from './sync/userSync.js';
+import { createTeamReview } from './teamReview.js';
 
 /** Builds the services of one user. Each reads only that user's rows and sends only that user's token. */
-export async function createUserServices({ session, ...dependencies }, userId) {
+export async function createUserServices({ session, notifier, ...dependencies }, userId) {
   const scope = {
     ...dependencies,
     userId,
@@ -31,6 +37,7 @@ export async function createUserServices({ session, ...dependencies }, userId) {
   const stopWork = createStopWork(scope, checkStore);
   const photoEvidence = createPhotoEvidence(scope, { checkStore, runner, stopWork });
   const photoLibrary = createPhotoLibrary(scope);
+  const alerts = createAlerts(scope);
   const profile = createProfile(scope);
   const records = createRecords(scope, checkStore);
 
@@ -40,9 +47,18 @@ export async function createUserServices({ session, ...dependencies }, userId) {
     await checkStore.reloadStops();
   }
 
-  async function handlePull() {
+  async function handlePull(pull) {
     await reloadState();
+    await notifier.refreshNotifications();
+    await alerts.sendReadMarks();
+    await downloadHistory(scope, pull);
     await photoLibrary.deleteExpiredFiles();
+  }
+
+  function handleCheckQueued() {
+    sync.processQueue();
+    // The check may have answered an occurrence that has a reminder.
+    notifier.refreshNotifications();
   }
 
   await reloadState();
@@ -61,10 +77,15 @@ export async function createUserServices({ session, ...dependencies }, userId) {
     photoEvidence,
     photoLibrary,
     records,
+    alerts,
+    assets: createAssets(scope),
+    schedules: { listSchedules: () => scope.database.read((sql) => readSchedules(sql, userId)) },
+    recordSharing: createRecordSharing(scope),
+    teamReview: createTeamReview(scope, { sync }),
     queueStatus: createQueueStatus(scope, { sync, stopWork }),
     catalogue: createCatalogue(scope),
     search: createSearch(scope),
     drafts: createDrafts(scope, { checkStore, runner }),
-    submission: createSubmission(scope, { checkStore, runner, onCheckQueued: sync.processQueue }),
+    submission: createSubmission(scope, { checkStore, runner, onCheckQueued: handleCheckQueued }),
   };
 }

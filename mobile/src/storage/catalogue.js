@@ -30,3 +30,34 @@ export function listAssetsByIds(sql, userId, assetIds) {
     [userId, JSON.stringify(assetIds)],
   );
 }
+
+export function findAssetByPin(sql, userId, pin) {
+  return sql.getRow(`${SELECT_ASSETS} INDEXED BY assets_by_pin WHERE user_id = ? AND pin = ?`, [userId, pin]);
+}
+
+export function findAssetByQrValue(sql, userId, qrValue) {
+  return sql.getRow(`${SELECT_ASSETS} INDEXED BY assets_by_qr_value WHERE user_id = ? AND qr_value = ?`, [
+    userId,
+    qrValue,
+  ]);
+}
+
+export async function hasOtherSiteDigest(sql, userId, digest) {
+  return (
+    (await sql.getRow('SELECT 1 FROM other_site_digests WHERE user_id = ? AND digest = ?', [
+      userId,
+      digest,
+    ])) !== null
+  );
+}
+
+/** Lists the current version of each JSA linked to the asset. */
+export function listAssetJsas(sql, userId, assetId) {
+  return sql.getDocuments(
+    `SELECT v.document FROM jsa_assets link
+     CROSS JOIN jsas ON jsas.user_id = link.user_id AND jsas.id = link.jsa_id
+     CROSS JOIN jsa_versions v ON v.user_id = jsas.user_id AND v.jsa_id = jsas.id AND v.version = jsas.version
+     WHERE link.user_id = ? AND link.asset_id = ? ORDER BY jsas.document ->> 'title'`,
+    [userId, assetId],
+  );
+}

@@ -1,10 +1,10 @@
 // Every write binds one JSON array and expands it with json_each: one statement per row is 100 times slower.
 
-async function deleteRows(sql, table, userId, { isFull, ids }) {
+async function deleteRows(sql, table, userId, { isFull, ids, idColumn = 'id' }) {
   if (isFull) {
     await sql.run(`DELETE FROM ${table} WHERE user_id = ?`, [userId]);
   } else if (ids.length > 0) {
-    const statement = `DELETE FROM ${table} WHERE user_id = ? AND id IN (SELECT value FROM json_each(?))`;
+    const statement = `DELETE FROM ${table} WHERE user_id = ? AND ${idColumn} IN (SELECT value FROM json_each(?))`;
     await sql.run(statement, [userId, JSON.stringify(ids)]);
   }
 }
@@ -58,6 +58,16 @@ export function insertJsaVersions(sql, userId, jsas) {
   );
 }
 
+async function writeAssetLinks(sql, userId, { isFull, jsas, retiredJsaIds }) {
+  const ids = [...retiredJsaIds, ...jsas.map((jsa) => jsa.id)];
+  await deleteRows(sql, 'jsa_assets', userId, { isFull, ids, idColumn: 'jsa_id' });
+  const links = jsas.flatMap((jsa) => jsa.assetIds.map((assetId) => [assetId, jsa.id]));
+  await sql.run(
+    'INSERT INTO jsa_assets (user_id, asset_id, jsa_id) SELECT ?, value ->> 0, value ->> 1 FROM json_each(?)',
+    [userId, JSON.stringify(links)],
+  );
+}
+
 async function writeJsas(sql, userId, { isFull, jsas, retiredJsaIds }) {
   if (!isFull && jsas.length === 0 && retiredJsaIds.length === 0) return;
   await deleteRows(sql, 'jsas', userId, { isFull, ids: retiredJsaIds });
@@ -66,6 +76,7 @@ async function writeJsas(sql, userId, { isFull, jsas, retiredJsaIds }) {
      SELECT ?, value ->> 'id', value ->> 'version', value FROM json_each(?)`,
     [userId, JSON.stringify(jsas.map(buildJsaListing))],
   );
+  await writeAssetLinks(sql, userId, { isFull, jsas, retiredJsaIds });
   await insertJsaVersions(sql, userId, jsas);
   await deleteUnusedJsaVersions(sql, userId);
 }

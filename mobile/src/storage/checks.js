@@ -2,13 +2,50 @@ const CHECK_DOCUMENT = "json_set(document, '$.state', state)";
 
 export function insertSubmittedCheck(sql, userId, { answers, ...check }) {
   return sql.run(
-    "INSERT INTO checks (id, user_id, state, document, answers) VALUES (?, ?, 'submitted', ?, ?)",
-    [check.id, userId, JSON.stringify(check), JSON.stringify(answers)],
+    `INSERT INTO checks (id, user_id, state, schedule_due_at, document, answers)
+     VALUES (?, ?, 'submitted', ?, ?, ?)`,
+    [check.id, userId, check.scheduleDueAt, JSON.stringify(check), JSON.stringify(answers)],
   );
 }
 
-export function markCheckSynced(sql, checkId) {
-  return sql.run("UPDATE checks SET state = 'synced' WHERE id = ?", [checkId]);
+export function markCheckSynced(sql, { id, scheduleDueAt }) {
+  return sql.run("UPDATE checks SET state = 'synced', schedule_due_at = ? WHERE id = ?", [
+    scheduleDueAt ?? null,
+    id,
+  ]);
+}
+
+/** Adds the server's checks that this phone lacks, without their answers. */
+export function insertDownloadedChecks(sql, userId, checks) {
+  return sql.run(
+    `INSERT OR IGNORE INTO checks (id, user_id, state, document)
+     SELECT value ->> 'id', ?, 'synced', value FROM json_each(?)`,
+    [userId, JSON.stringify(checks)],
+  );
+}
+
+export function saveDownloadedAnswers(sql, checkId, answers) {
+  return sql.run('UPDATE checks SET answers = ? WHERE id = ? AND answers IS NULL', [
+    JSON.stringify(answers),
+    checkId,
+  ]);
+}
+
+export async function countSyncedChecks(sql, userId, siteIds) {
+  const { checkCount } = await sql.getRow(
+    `SELECT count(*) AS checkCount FROM checks
+     WHERE user_id = ? AND state = 'synced' AND site_id IN (SELECT value FROM json_each(?))`,
+    [userId, JSON.stringify(siteIds)],
+  );
+  return checkCount;
+}
+
+/** Lists the checks that answer an occurrence due at or after `earliestDueAt`. */
+export function listScheduledChecks(sql, userId, earliestDueAt) {
+  return sql.getDocuments('SELECT document FROM checks WHERE user_id = ? AND schedule_due_at >= ?', [
+    userId,
+    earliestDueAt,
+  ]);
 }
 
 /** Returns the check with its `answers`, which are null until downloaded if another phone made it. */

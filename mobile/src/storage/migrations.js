@@ -40,6 +40,13 @@ CREATE TABLE jsas (
   PRIMARY KEY (user_id, id)
 );
 
+CREATE TABLE jsa_assets (
+  user_id TEXT NOT NULL,
+  asset_id TEXT NOT NULL,
+  jsa_id TEXT NOT NULL,
+  PRIMARY KEY (user_id, asset_id, jsa_id)
+) WITHOUT ROWID;
+
 CREATE TABLE jsa_versions (
   user_id TEXT NOT NULL,
   jsa_id TEXT NOT NULL,
@@ -81,10 +88,11 @@ CREATE TABLE checks (
   id TEXT PRIMARY KEY,
   user_id TEXT NOT NULL REFERENCES accounts,
   state TEXT NOT NULL CHECK (state IN ('submitted', 'synced')),
+  -- Cleared when the server counts the check as unscheduled.
+  schedule_due_at TEXT,
   site_id TEXT AS (document ->> 'siteId') STORED,
   jsa_id TEXT AS (document ->> 'jsaId') STORED,
   jsa_version INTEGER AS (document ->> 'jsaVersion') STORED,
-  schedule_due_at TEXT AS (document ->> 'scheduleDueAt') STORED,
   submitted_at TEXT AS (document ->> 'submittedAt') STORED,
   result TEXT AS (document ->> 'result') STORED,
   follows_count INTEGER AS (json_array_length(document, '$.followsStopIds')) STORED,

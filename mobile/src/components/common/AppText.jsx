@@ -1,6 +1,7 @@
 import { Text } from 'react-native';
 import { COLORS, FONT_FAMILIES } from '../../constants/theme.js';
 import { useTextScale } from '../../context/TextScaleContext.jsx';
+import { createStyleCache } from '../../utils/createStyleCache.js';
 
 const BODY_SIZE = 16;
 
@@ -11,6 +12,11 @@ export function buildTextStyle({ size, weight, color, scale }) {
   return { fontFamily: FONT_FAMILIES[weight], fontSize, lineHeight, color };
 }
 
+const getTextStyle = createStyleCache((size, weight, color, scale, isCentered) => ({
+  ...buildTextStyle({ size, weight, color, scale }),
+  ...(isCentered && { textAlign: 'center' }),
+}));
+
 export function AppText({
   size = 14,
   weight = 'regular',
@@ -19,8 +25,7 @@ export function AppText({
   style,
   ...textProps
 }) {
-  const textStyle = buildTextStyle({ size, weight, color, scale: useTextScale() });
-  if (isCentered) textStyle.textAlign = 'center';
+  const textStyle = getTextStyle(size, weight, color, useTextScale(), isCentered);
   // The scale already includes the system's setting.
   return <Text allowFontScaling={false} style={[textStyle, style]} {...textProps} />;
 }

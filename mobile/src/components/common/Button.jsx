@@ -1,5 +1,6 @@
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { COLORS, RADII } from '../../constants/theme.js';
+import { getSurfaceStyle } from '../../utils/createStyleCache.js';
 import { AppText } from './AppText.jsx';
 import { Icon } from './Icon.jsx';
 import { layoutStyles } from './Layout.jsx';
@@ -32,7 +33,7 @@ export function Button({
     <Touchable
       aria-busy={isBusy}
       onPress={() => onPress()}
-      style={[styles.button, { backgroundColor, borderColor }, style]}
+      style={[styles.button, getSurfaceStyle(backgroundColor, borderColor), style]}
       {...touchableProps}
     >
       {isBusy ? <ActivityIndicator aria-hidden color={color} /> : icon && <Icon name={icon} color={color} />}

@@ -1,7 +1,10 @@
 import { StyleSheet, View } from 'react-native';
+import { createStyleCache } from '../../utils/createStyleCache.js';
+
+const getGapStyle = createStyleCache((gap) => ({ gap }));
 
 export function Column({ gap = 12, isFlexible, style, ...viewProps }) {
-  return <View style={[{ gap }, isFlexible && styles.flexible, style]} {...viewProps} />;
+  return <View style={[getGapStyle(gap), isFlexible && styles.flexible, style]} {...viewProps} />;
 }
 
 export function Row({ gap = 8, isWrapping, isSpread, isTopAligned, style, ...viewProps }) {
@@ -10,7 +13,7 @@ export function Row({ gap = 8, isWrapping, isSpread, isTopAligned, style, ...vie
     isSpread && styles.spread,
     isTopAligned && styles.topAligned,
   ];
-  return <View style={[styles.row, { gap }, modifiers, style]} {...viewProps} />;
+  return <View style={[styles.row, getGapStyle(gap), modifiers, style]} {...viewProps} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { FlatList } from 'react-native';
 import { useServices } from '../../context/ServicesContext.js';
 import { useRefresh } from '../../hooks/useRefresh.jsx';
@@ -11,6 +12,10 @@ import { SectionTitle } from './SectionTitle.jsx';
 export function buildSection(sectionTitle, items) {
   return items.length > 0 ? [{ id: `section:${sectionTitle}`, sectionTitle }, ...items] : [];
 }
+
+const ListItem = memo(function ListItem({ item, renderItem }) {
+  return item.sectionTitle ? <SectionTitle>{item.sectionTitle}</SectionTitle> : renderItem(item);
+});
 
 /**
  * A virtualised page of `items`, each with an `id`. Until `query` has data it shows the query's status,
@@ -37,9 +42,7 @@ export function ListScreen({
         ref={listRef}
         tabIndex={0}
         data={items}
-        renderItem={({ item }) =>
-          item.sectionTitle ? <SectionTitle>{item.sectionTitle}</SectionTitle> : renderItem(item)
-        }
+        renderItem={({ item }) => <ListItem item={item} renderItem={renderItem} />}
         keyExtractor={(item) => String(item.id)}
         ListHeaderComponent={listHeader ? <Column>{listHeader}</Column> : null}
         ListFooterComponent={listFooter || null}
@@ -49,7 +52,9 @@ export function ListScreen({
         contentContainerStyle={screenStyles.content}
         refreshControl={refreshControl}
         onEndReached={onEndReached}
-        windowSize={7}
+        initialNumToRender={8}
+        maxToRenderPerBatch={4}
+        windowSize={5}
         keyboardShouldPersistTaps="handled"
       />
     </ScreenFrame>

@@ -1,6 +1,6 @@
-import { SEVERITY_LABELS } from '@midrail/rules';
+import { SEVERITY_LABELS, SEVERITY_TONES } from '@midrail/rules';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { SEVERITY_TONES } from '../../constants/statusStyles.js';
 import { CHROME_MAX_TEXT_SCALE, COLORS, RADII } from '../../constants/theme.js';
 import { TextScaleLimit } from '../../context/TextScaleContext.jsx';
 import { AppText, Badge, Card, Column, IconLine, layoutStyles, Row } from '../common/index.js';
@@ -38,7 +38,7 @@ function HazardCard({ hazard }) {
   );
 }
 
-export function JsaStep({ step }) {
+export const JsaStep = memo(function JsaStep({ step }) {
   return (
     <View style={styles.step}>
       <View style={styles.rail}>
@@ -61,7 +61,7 @@ export function JsaStep({ step }) {
       </Column>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   step: { flexDirection: 'row', gap: 12 },

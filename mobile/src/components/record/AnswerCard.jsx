@@ -1,28 +1,19 @@
-import { describeRange, formatAnswerValue, isBlank, joinDetails } from '@midrail/rules';
-import { OUTCOME_STYLES } from '../../constants/statusStyles.js';
+import {
+  formatAnswerValue,
+  formatQuestionTitle,
+  getAnswerTone,
+  isBlank,
+  joinDetails,
+  listAnswerRemarks,
+} from '@midrail/rules';
+import { OUTCOME_ICONS } from '../../constants/statusIcons.js';
 import { COLORS } from '../../constants/theme.js';
 import { formatMoment, formatTime } from '../../utils/formatDate.js';
 import { AppText, Badge, Card, Icon, IconLine, ListRow, Row, TextButton } from '../common/index.js';
 import { PhotoStrip } from '../photos/PhotoStrip.jsx';
 
-export function formatQuestionTitle({ question, index }) {
-  return `${index + 1}. ${question.text}`;
-}
-
-function getEntryStyle({ outcome, isUnverified }) {
-  return isUnverified ? { ...OUTCOME_STYLES.na, tone: 'warning' } : OUTCOME_STYLES[outcome];
-}
-
-function listRemarks({ question, answer, outcome, isUnverified }) {
-  const isOutOfRange = outcome === 'fail' && question.type === 'number';
-  return [
-    isOutOfRange && `Outside the safe range: ${describeRange(question)}`,
-    isUnverified && 'Critical control not verified',
-    ...answer.changes.map(
-      ({ value, changedAt }) =>
-        `Changed from ${formatAnswerValue(question, value)} at ${formatMoment(changedAt)}`,
-    ),
-  ].filter(Boolean);
+export function getEntryStyle(entry) {
+  return { icon: OUTCOME_ICONS[entry.outcome], tone: getAnswerTone(entry) };
 }
 
 /** An answer with its remarks, comment and photos. */
@@ -53,7 +44,7 @@ export function AnswerCard({ entry, record, onEdit }) {
           />
         )}
       </Row>
-      {listRemarks(entry).map((remark, index) => (
+      {listAnswerRemarks(entry, formatMoment).map((remark, index) => (
         <IconLine key={index} icon="info" color={COLORS.warning}>
           <AppText color={COLORS.warning}>{remark}</AppText>
         </IconLine>

@@ -1,7 +1,13 @@
-import { formatCount, groupEntriesByStep, RESULT_LABELS, summarizeRecord } from '@midrail/rules';
+import {
+  formatCount,
+  formatQuestionTitle,
+  groupEntriesByStep,
+  RESULT_LABELS,
+  summarizeRecord,
+} from '@midrail/rules';
 import { COLORS } from '../../constants/theme.js';
 import { buildSection, ListRow, ListScreen, StatCards } from '../common/index.js';
-import { AnswerCard, AnswerRow, formatQuestionTitle } from './AnswerCard.jsx';
+import { AnswerCard, AnswerRow } from './AnswerCard.jsx';
 import { ResultBanner } from './ResultBanner.jsx';
 import { getResultStyle } from './resultStyle.js';
 import { StopCard } from './StopCard.jsx';

@@ -1,6 +1,12 @@
-import { isBlank, listStopTimeline, STOP_STATUS_LABELS } from '@midrail/rules';
+import {
+  FOLLOWED_STOP_LABEL,
+  isBlank,
+  listStopTimeline,
+  STOP_STATUS_LABELS,
+  STOP_STATUS_TONES,
+} from '@midrail/rules';
 import { StyleSheet } from 'react-native';
-import { STOP_STATUS_STYLES } from '../../constants/statusStyles.js';
+import { STOP_STATUS_ICONS } from '../../constants/statusIcons.js';
 import { COLORS } from '../../constants/theme.js';
 import { formatDateTime } from '../../utils/formatDate.js';
 import { AppText, Badge, Card, Column, IconLine, Row } from '../common/index.js';
@@ -15,16 +21,22 @@ const EVENT_STYLES = {
 };
 
 export function StopStatusBadge({ status }) {
-  return <Badge label={STOP_STATUS_LABELS[status]} {...STOP_STATUS_STYLES[status]} />;
+  return (
+    <Badge
+      label={STOP_STATUS_LABELS[status]}
+      icon={STOP_STATUS_ICONS[status]}
+      tone={STOP_STATUS_TONES[status]}
+    />
+  );
 }
 
 /** A stop with its evidence and timeline. `isFollowed` marks one raised in an earlier, unsubmitted check. */
 export function StopCard({ stop, record = stop, isFollowed }) {
   return (
-    <Card tone={STOP_STATUS_STYLES[stop.status].tone}>
+    <Card tone={STOP_STATUS_TONES[stop.status]}>
       <Row gap={6} isWrapping>
         <StopStatusBadge status={stop.status} />
-        {isFollowed && <Badge label="Earlier stop on this job" />}
+        {isFollowed && <Badge label={FOLLOWED_STOP_LABEL} />}
       </Row>
       <StopCause stop={stop} />
       {!isBlank(stop.comment) && <AppText>{stop.comment}</AppText>}

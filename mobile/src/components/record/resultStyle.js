@@ -1,5 +1,5 @@
 import { describeResult } from '@midrail/rules';
-import { RESULT_ICONS } from '../../constants/statusStyles.js';
+import { RESULT_ICONS } from '../../constants/statusIcons.js';
 
 /** Returns `{ label, reason, tone, icon }` for a check's result. */
 export function getResultStyle(check) {

@@ -2,6 +2,7 @@ import { CHOICE_LABELS } from '@midrail/rules';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Icon, Touchable } from '../../components/common/index.js';
 import { COLORS, RADII } from '../../constants/theme.js';
+import { getSurfaceStyle } from '../../utils/createStyleCache.js';
 
 const CHOICES = [
   { value: 'yes', icon: 'check', selectedColor: COLORS.primary },
@@ -16,7 +17,7 @@ export function ChoiceInput({ ref, question, value, onChange }) {
       {CHOICES.map((choice, index) => {
         const isSelected = choice.value === value;
         const color = isSelected ? COLORS.inverse : COLORS.text;
-        const selectedStyle = { backgroundColor: choice.selectedColor, borderColor: choice.selectedColor };
+        const selectedStyle = getSurfaceStyle(choice.selectedColor, choice.selectedColor);
         return (
           <Touchable
             key={choice.value}

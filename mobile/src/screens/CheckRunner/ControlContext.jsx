@@ -1,3 +1,4 @@
+import { SEVERITY_TONES } from '@midrail/rules';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import {
@@ -10,7 +11,6 @@ import {
   TextButton,
 } from '../../components/common/index.js';
 import { CriticalControlBadge, SeverityBadge } from '../../components/jsa/JsaSteps.jsx';
-import { SEVERITY_TONES } from '../../constants/statusStyles.js';
 import { COLORS, TONES } from '../../constants/theme.js';
 
 function ContextLine({ icon, color, text, badge }) {

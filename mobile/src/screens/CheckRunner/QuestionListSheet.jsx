@@ -1,7 +1,6 @@
-import { formatAnswerValue, joinDetails, summarizeCheck } from '@midrail/rules';
+import { formatAnswerValue, formatQuestionTitle, joinDetails, summarizeCheck } from '@midrail/rules';
 import { Button, ListRow, ListSheet } from '../../components/common/index.js';
-import { formatQuestionTitle } from '../../components/record/AnswerCard.jsx';
-import { OUTCOME_STYLES } from '../../constants/statusStyles.js';
+import { getEntryStyle } from '../../components/record/AnswerCard.jsx';
 import { useServices } from '../../context/ServicesContext.js';
 
 function describeProgress({ question, answer, outcome, problem }) {
@@ -31,7 +30,7 @@ export function QuestionListSheet({ draft, onOpenSummary, onClose }) {
     };
     return (
       <ListRow
-        {...OUTCOME_STYLES[entry.outcome]}
+        {...getEntryStyle(entry)}
         title={formatQuestionTitle(entry)}
         detail={joinDetails(isCurrent && 'You are here', describeProgress(entry))}
         isEmphasized={entry.outcome === 'fail'}

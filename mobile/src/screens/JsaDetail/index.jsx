@@ -13,7 +13,7 @@ import {
 } from '../../components/common/index.js';
 import { useStartCheck } from '../../components/draft/useStartCheck.jsx';
 import { JsaStep } from '../../components/jsa/JsaSteps.jsx';
-import { ASSET_ICONS } from '../../constants/statusStyles.js';
+import { ASSET_ICONS } from '../../constants/statusIcons.js';
 import { useServices } from '../../context/ServicesContext.js';
 import { useQuery } from '../../hooks/useQuery.js';
 import { JSA_UNAVAILABLE_MESSAGE } from '../../services/checks/drafts.js';

@@ -1,5 +1,6 @@
 import { updateAccountFromPull } from '../../storage/accounts.js';
 import { writeCatalogueChanges } from '../../storage/catalogueWrites.js';
+import { writePulledLists } from '../../storage/pulledLists.js';
 import { upsertServerStops } from '../../storage/stops.js';
 
 /** Writes a pull reply inside the caller's transaction. Drafts and the queue are not touched. */
@@ -8,4 +9,6 @@ export async function applyPull(sql, pull, nowMs) {
   await updateAccountFromPull(sql, pull, nowMs);
   await writeCatalogueChanges(sql, userId, pull);
   await upsertServerStops(sql, userId, pull.stopEvents);
+  const { schedules, alerts, stopNotices } = pull;
+  await writePulledLists(sql, userId, { schedules, alerts, stopNotices });
 }

@@ -85,7 +85,7 @@ export function createUploaders({ userId, database, device, backend, callWithTok
   }
 
   return {
-    check: { send: sendCheck, saveReply: (sql, reply) => markCheckSynced(sql, reply.id) },
+    check: { send: sendCheck, saveReply: (sql, reply) => markCheckSynced(sql, reply) },
     stopEvent: { send: sendStop, saveReply: (sql, reply) => upsertServerStops(sql, userId, [reply]) },
     photo: { send: sendPhoto, saveReply: (sql, reply) => markPhotoUploaded(sql, reply, clock.now()) },
   };
