@@ -29,7 +29,7 @@ function createOffsetClock() {
 }
 
 export function openScratchContext(database, { mailer } = {}) {
-  const settings = { ...readDevSettings(), databaseUrl: database.url };
+  const settings = { ...readDevSettings(), databaseUrl: database.url, trustedProxies: [] };
   return openContext({ settings, logger: createLogger('error'), clock: createOffsetClock(), mailer });
 }
 

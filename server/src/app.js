@@ -15,6 +15,7 @@ const PREFLIGHT_CACHE_SECONDS = 7200;
 export function createApp(context) {
   const app = express();
   app.set('etag', false);
+  app.set('trust proxy', context.settings.trustedProxies);
   app.use(pinoHttp({ logger: context.logger, serializers: logSerializers }));
   app.use(
     helmet({

@@ -26,10 +26,16 @@ export const TooLargeError = defineError(413, 'tooLarge', 'The upload is over th
 export const UnsupportedMediaError = defineError(415, 'unsupportedMedia', 'A photo must be a JPEG file.');
 /** `details` is a list of `{ path, message }`. */
 export const ValidationError = defineError(422, 'invalid', 'The request is not valid.');
-export const RateLimitError = defineError(429, 'tooManyAttempts', 'Too many attempts. Try again later.');
 export const InternalError = defineError(500, 'internal', 'Something went wrong on the server.');
 export const UnavailableError = defineError(
   503,
   'unavailable',
   'The server is unavailable. Try again shortly.',
 );
+
+export class RateLimitError extends ApiError {
+  constructor(message, retryAfterSeconds) {
+    super(429, 'tooManyAttempts', message);
+    this.retryAfterSeconds = retryAfterSeconds;
+  }
+}

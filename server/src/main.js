@@ -4,17 +4,25 @@ import { openContext, startServer } from './server.js';
 import { parseSettings, readEnvironment } from './settings.js';
 import { runCommand } from './startupError.js';
 
+// An upload or an e-mail that is cut off here is retried.
+const SHUTDOWN_TIMEOUT_MS = 25_000;
+
 await runCommand(async () => {
   const settings = parseSettings(readEnvironment());
   const logger = createLogger();
   const context = await openContext({ settings, logger, mailer: createMailer(settings) });
   const server = await startServer(context);
-  logger.info({ port: server.port }, 'Listening');
 
-  async function shutDown() {
-    await server.close();
-    await context.pool.end();
-  }
-  process.once('SIGTERM', shutDown);
-  process.once('SIGINT', shutDown);
+  // The listeners stay, because npm and a process manager may each send the signal.
+  const shutdownSignal = new Promise((resolve) => process.on('SIGTERM', resolve).on('SIGINT', resolve));
+  logger.info({ port: server.port }, 'Listening');
+  if (!context.mailer) logger.warn('SMTP_URL is not set, so alerts are not e-mailed');
+
+  logger.info({ signal: await shutdownSignal }, 'Shutting down');
+  setTimeout(() => {
+    logger.error({ timeoutMs: SHUTDOWN_TIMEOUT_MS }, 'Shutdown timed out');
+    process.exit(1);
+  }, SHUTDOWN_TIMEOUT_MS).unref();
+  await server.close();
+  await context.pool.end();
 });

@@ -5,10 +5,13 @@ import { describeLengthLimit, isBlank, isTooLong, sanitizeText } from '../text.j
 // PostgreSQL returns uuids in lower case, and ids are compared as strings.
 export const idSchema = z.guid().toLowerCase();
 
-// PostgreSQL has no year 0000.
+const STORABLE_YEAR = /^(?!0000)\d{4}-/;
+
+// Converted to UTC, because PostgreSQL rejects some offsets and fractions that ISO 8601 allows.
 export const timestampSchema = z.iso
-  .datetime({ offset: true })
-  .refine((timestamp) => !timestamp.startsWith('0000'), 'Year must be 0001 or later');
+  .datetime({ offset: true, abort: true })
+  .overwrite((timestamp) => new Date(timestamp).toISOString())
+  .regex(STORABLE_YEAR, 'Year must be from 0001 to 9999');
 
 export function createTextSchema(maxLength = LIMITS.textLength) {
   return z
@@ -26,6 +29,26 @@ export function createRequiredTextSchema(blankMessage, maxLength = LIMITS.textLe
 /** Accepts null or an absent key, and outputs null for both. */
 export function makeNullable(schema) {
   return schema.nullable().default(null);
+}
+
+/** Like `z.array`, but stops at the first invalid item. Reporting a million of them would stall the server. */
+export function createListSchema(itemSchema, maxLength) {
+  return z
+    .array(z.unknown())
+    .max(maxLength)
+    .transform((items, context) => {
+      const parsedItems = [];
+      for (const [index, item] of items.entries()) {
+        const { data, error } = itemSchema.safeParse(item);
+        if (error) {
+          const [{ path, message }] = error.issues;
+          context.issues.push({ code: 'custom', input: item, path: [index, ...path], message });
+          return z.NEVER;
+        }
+        parsedItems.push(data);
+      }
+      return parsedItems;
+    });
 }
 
 export function hasUniqueValues(values) {

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { LIMITS } from '../limits.js';
 import { MISSING_NOTE_MESSAGE } from '../stops.js';
 import {
+  createListSchema,
   createRequiredTextSchema,
   hasUniqueValues,
   idSchema,
@@ -10,9 +11,15 @@ import {
   timestampSchema,
 } from './fields.js';
 
-const MAX_IDS_PER_LIST = LIMITS.questionsPerJsa * LIMITS.photosPerAnswer;
+const MAX_LIST_LENGTH = LIMITS.questionsPerJsa * LIMITS.photosPerAnswer;
 
-const idListSchema = z.array(idSchema).max(MAX_IDS_PER_LIST).refine(hasUniqueValues, 'Ids must be unique');
+function createIdListSchema(maxLength) {
+  return createListSchema(idSchema, maxLength).refine(hasUniqueValues, 'Ids must be unique');
+}
+
+const idListSchema = createIdListSchema(MAX_LIST_LENGTH);
+
+const answerChangeSchema = z.object({ value: textSchema, changedAt: timestampSchema });
 
 const recordFields = {
   id: idSchema,
@@ -30,7 +37,7 @@ const answerSchema = z.object({
   comment: textSchema.default(''),
   photoIds: idListSchema.default([]),
   answeredAt: makeNullable(timestampSchema),
-  changes: z.array(z.object({ value: textSchema, changedAt: timestampSchema })).default([]),
+  changes: createListSchema(answerChangeSchema, MAX_LIST_LENGTH).default([]),
 });
 
 export const checkSchema = z
@@ -43,7 +50,7 @@ export const checkSchema = z
     lat: makeNullable(z.number().min(-90).max(90)),
     lng: makeNullable(z.number().min(-180).max(180)),
     followsStopIds: idListSchema.default([]),
-    answers: z.array(answerSchema).max(LIMITS.questionsPerJsa),
+    answers: createListSchema(answerSchema, LIMITS.questionsPerJsa),
   })
   .refine(({ lat, lng }) => (lat === null) === (lng === null), {
     path: ['lat'],
@@ -57,7 +64,7 @@ export const stopEventSchema = z
     questionId: makeNullable(idSchema),
     value: makeNullable(textSchema),
     comment: textSchema.default(''),
-    photoIds: idListSchema.max(LIMITS.photosPerAnswer).default([]),
+    photoIds: createIdListSchema(LIMITS.photosPerAnswer).default([]),
     revision: z.int32().positive().default(1),
     raisedAt: timestampSchema,
     adviser: makeNullable(createRequiredTextSchema('adviser must not be blank', LIMITS.nameLength)),
@@ -81,6 +88,7 @@ export const stopReviewSchema = z
     supervisorNote: createRequiredTextSchema(MISSING_NOTE_MESSAGE).optional(),
   })
   .refine(({ seen, status }) => seen || status, 'Either seen or status is required')
+  .refine(({ status, supervisorNote }) => status || !supervisorNote, 'supervisorNote requires status')
   .refine(({ status, supervisorNote }) => !status || supervisorNote, {
     path: ['supervisorNote'],
     error: MISSING_NOTE_MESSAGE,

@@ -1,5 +1,10 @@
 -- Up Migration
 
+-- When work was done: the phone's time, unless its clock cannot be trusted.
+CREATE FUNCTION get_work_time(device_time timestamptz, received_at timestamptz, clock_flagged boolean)
+RETURNS timestamptz LANGUAGE sql IMMUTABLE
+AS 'SELECT CASE WHEN clock_flagged THEN received_at ELSE least(device_time, received_at) END';
+
 CREATE TABLE checks (
   id uuid PRIMARY KEY,
   org_id uuid NOT NULL,
@@ -34,6 +39,7 @@ CREATE INDEX ON checks (user_id, received_at, id);
 CREATE INDEX ON checks (site_id, received_at, id);
 CREATE INDEX ON checks (org_id, received_at, id);
 CREATE INDEX ON checks (jsa_id, received_at, id);
+CREATE INDEX ON checks (jsa_id, get_work_time(submitted_at, received_at, clock_flagged));
 CREATE INDEX ON checks (schedule_id) WHERE schedule_id IS NOT NULL;
 CREATE INDEX ON checks (user_id) WHERE follows_stop_ids <> '{}';
 CALL make_append_only('checks');

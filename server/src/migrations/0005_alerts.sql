@@ -12,6 +12,8 @@ CREATE TABLE alerts (
   body text NOT NULL,
   created_at timestamptz NOT NULL,
   is_read boolean NOT NULL DEFAULT false,
+  -- The earliest time of the next attempt to e-mail this alert. NULL when there is nothing to send.
+  email_due_at timestamptz,
   emailed_at timestamptz,
   -- Why the latest attempt to e-mail this alert failed. NULL once it is sent.
   email_error text,
@@ -22,3 +24,4 @@ CREATE TABLE alerts (
 );
 CREATE INDEX ON alerts (user_id, created_at);
 CREATE INDEX ON alerts (org_id) WHERE email_error IS NOT NULL;
+CREATE INDEX ON alerts (email_due_at) WHERE email_due_at IS NOT NULL;

@@ -1,25 +1,14 @@
-import { queryRow, queryRows } from '../database/rows.js';
-
-// The largest value that graphile-worker stores. At its longest backoff, that is decades of retries.
-const MAX_EMAIL_ATTEMPTS = 32767;
+import { queryRows } from '../database/rows.js';
 
 /** Inserts `alert` once for each of `userIds`, and returns the ids of the new rows. */
 export async function insertAlerts(db, userIds, alert) {
-  const { orgId, siteId, kind, stopId = null, checkId = null, title, body, createdAt } = alert;
+  const { orgId, siteId, kind, stopId = null, checkId = null, title, body, createdAt, emailDueAt } = alert;
   const { rows } = await db.query(
-    `INSERT INTO alerts (user_id, org_id, site_id, kind, stop_id, check_id, title, body, created_at)
-     SELECT unnest($1::uuid[]), $2, $3, $4, $5, $6, $7, $8, $9 ON CONFLICT DO NOTHING RETURNING id`,
-    [userIds, orgId, siteId, kind, stopId, checkId, title, body, createdAt],
+    `INSERT INTO alerts (user_id, org_id, site_id, kind, stop_id, check_id, title, body, created_at, email_due_at)
+     SELECT unnest($1::uuid[]), $2, $3, $4, $5, $6, $7, $8, $9, $10 ON CONFLICT DO NOTHING RETURNING id`,
+    [userIds, orgId, siteId, kind, stopId, checkId, title, body, createdAt, emailDueAt],
   );
   return rows.map((row) => row.id);
-}
-
-export async function enqueueAlertEmails(db, alertIds) {
-  await db.query(
-    `SELECT graphile_worker.add_job('sendAlertEmail', json_build_object('alertId', id), max_attempts => $2)
-     FROM unnest($1::uuid[]) AS id`,
-    [alertIds, MAX_EMAIL_ATTEMPTS],
-  );
 }
 
 /** Lists `{ id, role }` of the site's supervisors and the owners of `controlIds`, except the record's author. */
@@ -50,22 +39,4 @@ export function listRecentAlerts(db, user, { since, limit }) {
 
 export async function updateAlertsAsRead(db, userId, alertIds) {
   await db.query('UPDATE alerts SET is_read = true WHERE user_id = $1 AND id = ANY ($2)', [userId, alertIds]);
-}
-
-export function findUnsentAlert(db, alertId) {
-  return queryRow(
-    db,
-    `SELECT a.*, u.email, u.display_name, u.is_admin, sites.time_zone
-     FROM alerts a JOIN users u ON u.id = a.user_id JOIN sites ON sites.id = a.site_id
-     WHERE a.id = $1 AND a.emailed_at IS NULL AND u.active`,
-    [alertId],
-  );
-}
-
-export async function updateAlertDelivery(db, alertId, { emailedAt = null, emailError = null }) {
-  await db.query('UPDATE alerts SET emailed_at = coalesce(emailed_at, $2), email_error = $3 WHERE id = $1', [
-    alertId,
-    emailedAt,
-    emailError,
-  ]);
 }

@@ -1,13 +1,11 @@
-import { queryRow } from '../database/rows.js';
-
-export async function countLoginFailures(db, { email, ipAddress, windowStart }) {
-  const { failureCount } = await queryRow(
-    db,
-    `SELECT count(*)::int AS failure_count FROM login_failures
-     WHERE email = $1 AND ip_address = $2 AND failed_at > $3`,
+/** Lists the times of the failures after `windowStart`, newest first. */
+export async function listLoginFailureTimes(db, { email, ipAddress, windowStart }) {
+  const { rows } = await db.query(
+    `SELECT failed_at FROM login_failures
+     WHERE email = $1 AND ip_address = $2 AND failed_at > $3 ORDER BY failed_at DESC`,
     [email, ipAddress, windowStart],
   );
-  return failureCount;
+  return rows.map((row) => row.failed_at);
 }
 
 /** Records a failure and prunes those before `windowStart`. */

@@ -29,7 +29,7 @@ export async function saveScheduleProgress(db, scheduleId, { nextIndex, nextDueD
 
 /**
  * Lists the user's running schedules. `latestResults` holds the control's newest `resultCount` outcomes from
- * anyone's checks. A stop whose check was never submitted counts as a failure.
+ * anyone's checks. A stop counts as a failure, unless its own check already does.
  */
 export function listOwnedSchedules(db, userId, resultCount) {
   return queryRows(
@@ -38,21 +38,23 @@ export function listOwnedSchedules(db, userId, resultCount) {
        s.owner_user_id, s.recurrence, s.first_due_date, s.time_zone, s.next_index, s.missed_count,
        ARRAY(
          SELECT outcome FROM (
-           (SELECT received_at, CASE WHEN s.control_id = ANY (failed_control_ids) THEN 'fail'
-              WHEN s.control_id = ANY (skipped_control_ids) THEN 'na' ELSE 'pass' END AS outcome
+           (SELECT get_work_time(submitted_at, received_at, clock_flagged) AS work_time,
+              CASE WHEN s.control_id = ANY (failed_control_ids) THEN 'fail'
+                WHEN s.control_id = ANY (skipped_control_ids) THEN 'na' ELSE 'pass' END AS outcome
             FROM checks WHERE jsa_id = s.jsa_id
               AND s.control_id = ANY (verified_control_ids || failed_control_ids || skipped_control_ids)
-            ORDER BY received_at DESC LIMIT $2)
+            ORDER BY work_time DESC LIMIT $2)
            UNION ALL
-           (SELECT received_at, 'fail' FROM stop_events e
-            WHERE control_id = s.control_id AND jsa_id = s.jsa_id
-              AND NOT EXISTS (SELECT FROM checks WHERE id = e.check_id)
-            ORDER BY received_at DESC LIMIT $2)
-         ) outcomes ORDER BY received_at DESC LIMIT $2
+           (SELECT get_work_time(raised_at, received_at, clock_flagged) AS work_time, 'fail' FROM stop_events e
+            WHERE control_id = s.control_id AND jsa_id = s.jsa_id AND NOT EXISTS (
+              SELECT FROM checks
+              WHERE id = e.check_id AND user_id = e.user_id AND e.control_id = ANY (failed_control_ids))
+            ORDER BY work_time DESC LIMIT $2)
+         ) outcomes ORDER BY work_time DESC LIMIT $2
        ) AS latest_results,
-       (SELECT CASE WHEN clock_flagged THEN received_at ELSE submitted_at END FROM checks
+       (SELECT get_work_time(submitted_at, received_at, clock_flagged) AS work_time FROM checks
         WHERE jsa_id = s.jsa_id AND s.control_id = ANY (verified_control_ids)
-        ORDER BY received_at DESC LIMIT 1) AS last_verified_at
+        ORDER BY work_time DESC LIMIT 1) AS last_verified_at
      FROM schedule_records s
      WHERE s.owner_user_id = $1 AND NOT s.ended AND s.suspension_reason IS NULL
      ORDER BY s.next_due_date, s.id`,

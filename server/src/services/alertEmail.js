@@ -1,7 +1,17 @@
-import { describeStopCause, isBlank } from '@midrail/rules';
+import { describeStopCause, isBlank, MINUTE_MS } from '@midrail/rules';
 import { DateTime } from 'luxon';
-import { findUnsentAlert, updateAlertDelivery } from '../queries/alerts.js';
+import {
+  enqueueAlertEmails,
+  leaseAlertEmail,
+  listDueAlertIds,
+  updateAlertDelivery,
+} from '../queries/alertEmails.js';
 import { findStop } from '../queries/stops.js';
+
+// Longer than the mailer's timeouts, so that a slow send is not repeated by another job.
+const LEASE_MS = 3 * MINUTE_MS;
+const RETRY_DELAY_PER_AGE = 0.1;
+const MAX_RETRY_DELAY_MS = 10 * MINUTE_MS;
 
 function describeStopDetails(stop, timeZone) {
   const raisedAt = DateTime.fromJSDate(stop.raisedAt, { zone: timeZone, locale: 'en' });
@@ -29,21 +39,36 @@ async function composeEmail({ pool, settings }, alert) {
   };
 }
 
-/** E-mails an alert unless that has been done. Throws on failure, so that the job is retried. */
+function calculateRetryTime(alert, now) {
+  const delayMs = Math.min((now - alert.createdAt) * RETRY_DELAY_PER_AGE, MAX_RETRY_DELAY_MS);
+  return new Date(now.getTime() + delayMs);
+}
+
+/** E-mails an alert if it is due and no other job holds it. Throws on failure, so that the job is retried. */
 export async function sendAlertEmail(context, alertId) {
   const { pool, mailer, clock } = context;
-  const alert = await findUnsentAlert(pool, alertId);
-  if (!alert) {
-    // Clears the error of an alert whose recipient has since been deactivated.
-    await updateAlertDelivery(pool, alertId, {});
+  const now = clock.now();
+  const alert = await leaseAlertEmail(pool, alertId, { now, expiresAt: new Date(now.getTime() + LEASE_MS) });
+  if (!alert) return;
+  if (!alert.isRecipientActive) {
+    await updateAlertDelivery(pool, alertId, { emailDueAt: null });
     return;
   }
   try {
     if (!mailer) throw new Error('SMTP_URL is not set');
     await mailer.sendMail(await composeEmail(context, alert));
   } catch (error) {
-    await updateAlertDelivery(pool, alertId, { emailError: error.message });
+    const emailDueAt = calculateRetryTime(alert, clock.now());
+    await updateAlertDelivery(pool, alertId, { emailDueAt, emailError: error.message });
     throw error;
   }
-  await updateAlertDelivery(pool, alertId, { emailedAt: clock.now() });
+  await updateAlertDelivery(pool, alertId, { emailDueAt: null, emailedAt: clock.now() });
+}
+
+/**
+ * Queues every e-mail that is due. On its own, graphile-worker backs off for up to six hours, and keeps
+ * the job of a crashed server locked for four.
+ */
+export async function requeueAlertEmails({ pool, clock }) {
+  await enqueueAlertEmails(pool, await listDueAlertIds(pool, clock.now()));
 }

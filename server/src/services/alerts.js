@@ -1,11 +1,7 @@
 import { describeRecordSubject, describeStopCause, LIMITS, MINUTE_MS } from '@midrail/rules';
 import { runTransaction } from '../database/transactions.js';
-import {
-  enqueueAlertEmails,
-  insertAlerts,
-  listAdministrators,
-  listAlertRecipients,
-} from '../queries/alerts.js';
+import { enqueueAlertEmails } from '../queries/alertEmails.js';
+import { insertAlerts, listAdministrators, listAlertRecipients } from '../queries/alerts.js';
 import { findCheck } from '../queries/checks.js';
 import { listStopsToEscalate } from '../queries/stopReviews.js';
 import { listCheckStops } from '../queries/stops.js';
@@ -13,6 +9,7 @@ import { listCheckStops } from '../queries/stops.js';
 // Each function takes the `client` of the transaction that stores the record, so that both commit or neither.
 
 async function createAlerts({ clock, mailer }, client, { recipients, record, heading, ...alert }) {
+  const now = clock.now();
   const alertIds = await insertAlerts(
     client,
     recipients.map((recipient) => recipient.id),
@@ -21,7 +18,8 @@ async function createAlerts({ clock, mailer }, client, { recipients, record, hea
       orgId: record.orgId,
       siteId: record.siteId,
       title: `${heading}: ${describeRecordSubject(record)}`,
-      createdAt: clock.now(),
+      createdAt: now,
+      emailDueAt: mailer ? now : null,
     },
   );
   if (mailer) await enqueueAlertEmails(client, alertIds);

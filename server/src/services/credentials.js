@@ -1,6 +1,6 @@
 import { LIMITS, MINUTE_MS } from '@midrail/rules';
 import { InvalidCredentialsError, RateLimitError } from '../errors.js';
-import { countLoginFailures, insertLoginFailure } from '../queries/loginFailures.js';
+import { insertLoginFailure, listLoginFailureTimes } from '../queries/loginFailures.js';
 import { findActiveCredentials } from '../queries/users.js';
 import { verifyPassword } from './passwordHashes.js';
 
@@ -8,9 +8,10 @@ const WINDOW_MINUTES = LIMITS.loginFailureWindowMs / MINUTE_MS;
 const RATE_LIMIT_MESSAGE = `Sign-in failed ${LIMITS.loginFailures} times. Wait ${WINDOW_MINUTES} minutes and try again.`;
 
 async function assertUnderFailureLimit(pool, attempt) {
-  if ((await countLoginFailures(pool, attempt)) >= LIMITS.loginFailures) {
-    throw new RateLimitError(RATE_LIMIT_MESSAGE);
-  }
+  const failureTimes = await listLoginFailureTimes(pool, attempt);
+  if (failureTimes.length < LIMITS.loginFailures) return;
+  const retryAfterMs = failureTimes[LIMITS.loginFailures - 1] - attempt.windowStart;
+  throw new RateLimitError(RATE_LIMIT_MESSAGE, Math.ceil(retryAfterMs / 1000));
 }
 
 /** Returns the id of the active user with this normalised `email` and `password`. */
