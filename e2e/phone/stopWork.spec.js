@@ -4,14 +4,8 @@ import { getLatestCheck, listNewStops, republishJsa } from '../support/records.j
 
 const OXYGEN_QUESTION = 4;
 
-async function raiseValveStop(phone) {
-  await phone.startTankEntryAt(2);
-  await phone.enterAnswer('No');
-  await phone.expectText('Sent. No one has seen it yet');
-}
-
 test('Stop Work vibrates and is announced', async ({ phone }) => {
-  await raiseValveStop(phone);
+  await phone.raiseValveStop();
   expect(phone.deviceCalls).toContainEqual({ name: 'playStopAlert', detail: null });
   expect(phone.deviceCalls).toContainEqual({
     name: 'announceText',
@@ -50,7 +44,7 @@ for (const reading of ['20,9', '19.5', '20.9']) {
 }
 
 test('a reload returns to Stop Work', async ({ phone }) => {
-  await raiseValveStop(phone);
+  await phone.raiseValveStop();
   await phone.page.reload();
   await phone.expectStopWork();
   await phone.resumeWork();
@@ -58,7 +52,7 @@ test('a reload returns to Stop Work', async ({ phone }) => {
 });
 
 test('a paused draft is marked as stopped and reopens on Stop Work', async ({ phone }) => {
-  await raiseValveStop(phone);
+  await phone.raiseValveStop();
   await phone.tapButton('Record and pause');
   await phone.tapRow(/^Tank entry.*Stopped/);
   await phone.expectStopWork();
@@ -72,7 +66,7 @@ test('an edit from Summary raises a stop too', async ({ phone }) => {
 });
 
 test('changing No to Yes leaves the result stopped, and shows the change', async ({ phone }) => {
-  await raiseValveStop(phone);
+  await phone.raiseValveStop();
   await phone.resumeWork();
   await phone.answerQuestions(TANK_ENTRY_ANSWERS.slice(1));
   await phone.expectText('Result: Stopped');
@@ -80,7 +74,7 @@ test('changing No to Yes leaves the result stopped, and shows the change', async
 });
 
 test('after deleting the draft, a new check opens on the stop and records it', async ({ phone, server }) => {
-  await raiseValveStop(phone);
+  await phone.raiseValveStop();
   await phone.tapButton('Record and pause');
   await phone.tapButton('Delete draft of Tank entry');
   await phone.tapButton('Delete draft');
@@ -98,7 +92,7 @@ test('after deleting the draft, a new check opens on the stop and records it', a
 });
 
 test('a check started on a new version opens on the stop', async ({ phone, server }) => {
-  await raiseValveStop(phone);
+  await phone.raiseValveStop();
   await republishJsa(server, 'Tank entry');
   await phone.page.reload();
   await phone.tapButton('Record and pause');
@@ -109,7 +103,7 @@ test('a check started on a new version opens on the stop', async ({ phone, serve
 });
 
 test('restarting on a new version keeps the stop on the record', async ({ phone, server }) => {
-  await raiseValveStop(phone);
+  await phone.raiseValveStop();
   await republishJsa(server, 'Tank entry');
   await phone.page.reload();
   await phone.resumeWork();
@@ -141,7 +135,7 @@ test('a failed critical control offers to stop work', async ({ phone }) => {
 });
 
 test('"Call for advice" dials a picked number and forgets it', async ({ phone }) => {
-  await raiseValveStop(phone);
+  await phone.raiseValveStop();
   phone.page.once('dialog', (contactPicker) => contactPicker.accept('+61 (2) 5550-0100'));
   await phone.tapButton('Call for advice');
   await phone.tapButton('Choose from contacts');

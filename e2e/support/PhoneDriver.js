@@ -45,6 +45,10 @@ export class PhoneDriver {
     });
   }
 
+  listDeviceCalls(name) {
+    return this.deviceCalls.filter((call) => call.name === name).map((call) => call.detail);
+  }
+
   getButton(name) {
     return this.page.getByRole('button', { name, exact: true });
   }
@@ -102,6 +106,48 @@ export class PhoneDriver {
     await this.expectText(/^Hello /);
   }
 
+  async signOut() {
+    await this.tapButton(/^Profile/);
+    await this.tapButton('Sign out');
+    await this.page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
+  }
+
+  /** Returning to the foreground makes the app sync. */
+  returnToForeground() {
+    return this.page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+  }
+
+  tapNotification({ data }) {
+    return this.page.evaluate(
+      (detail) => window.dispatchEvent(new CustomEvent('notificationtap', { detail })),
+      data,
+    );
+  }
+
+  /** Scrolls a virtualised list until `locator` has been rendered and is on screen. */
+  async scrollTo(locator) {
+    await this.page.mouse.move(160, 300);
+    await expect(async () => {
+      await this.page.mouse.wheel(0, 1500);
+      await locator.scrollIntoViewIfNeeded({ timeout: 300 });
+    }).toPass({ intervals: [0], timeout: 20_000 });
+  }
+
+  async expectPhotoLoaded(label) {
+    const image = this.getButton(label).last().locator('img');
+    await expect.poll(() => image.evaluate((element) => element.naturalWidth)).toBeGreaterThan(0);
+  }
+
+  async selectOption(chipLabel, optionName) {
+    await this.tapButton(new RegExp(`^${chipLabel}:`));
+    await this.getRadio(optionName).click();
+  }
+
+  async enterPin(pin) {
+    await this.tapButton('Scan/PIN');
+    await this.getField('6-digit PIN').fill(pin);
+  }
+
   async openJsa(title) {
     await this.tapButton('Find');
     await this.tapRow(new RegExp(`^${title}`));
@@ -128,6 +174,20 @@ export class PhoneDriver {
   async startTankEntryAt(questionNumber) {
     await this.startCheck('Tank entry');
     await this.answerQuestions(TANK_ENTRY_ANSWERS.slice(0, questionNumber - 1));
+  }
+
+  /** Answers "No" to the feed valve question of Tank entry. */
+  async raiseValveStop(expectedDelivery = 'Sent. No one has seen it yet') {
+    await this.startTankEntryAt(2);
+    await this.enterAnswer('No');
+    await this.expectText(expectedDelivery);
+  }
+
+  /** Submits from Summary and returns to Home. */
+  async submitCheck(expectedDelivery = 'Submitted and sent') {
+    await this.tapButton('Submit');
+    await this.expectText(expectedDelivery);
+    await this.tapButton('Done');
   }
 
   async choosePhotos(files = buildPhotoFile(), source = 'Gallery') {

@@ -16,12 +16,14 @@ export function useQuery(load, params = null, { isLive = true } = {}) {
   useFocusEffect(
     useCallback(() => {
       let isCurrent = true;
+      let data;
       const runQuery = coalesceCalls(async () => {
         try {
-          const data = await load(JSON.parse(requestKey).params);
+          data = await load(JSON.parse(requestKey).params);
           if (isCurrent) setResult({ data, error: null });
         } catch (error) {
-          if (isCurrent) setResult({ data: undefined, error });
+          // A failed refresh keeps the data of this request on screen.
+          if (isCurrent) setResult({ data, error });
         }
       });
       runQuery();

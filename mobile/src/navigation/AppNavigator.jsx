@@ -5,14 +5,22 @@ import { useState } from 'react';
 import { COLORS } from '../constants/theme.js';
 import { useIsMotionReduced } from '../context/ReducedMotionContext.jsx';
 import { useServices } from '../context/ServicesContext.js';
+import { AlertsScreen } from '../screens/Alerts/index.jsx';
+import { AssetScreen } from '../screens/Asset/index.jsx';
 import { CheckRunnerScreen } from '../screens/CheckRunner/index.jsx';
 import { FindScreen } from '../screens/Find/index.jsx';
+import { HistoryScreen } from '../screens/History/index.jsx';
 import { HomeScreen } from '../screens/Home/index.jsx';
 import { JsaDetailScreen } from '../screens/JsaDetail/index.jsx';
 import { ProfileScreen } from '../screens/Profile/index.jsx';
 import { RecordScreen } from '../screens/Record/index.jsx';
+import { ScanScreen } from '../screens/Scan/index.jsx';
+import { ScheduleScreen } from '../screens/Schedule/index.jsx';
+import { StopDetailScreen } from '../screens/StopDetail/index.jsx';
 import { StopWorkScreen } from '../screens/StopWork/index.jsx';
 import { SummaryScreen } from '../screens/Summary/index.jsx';
+import { SyncScreen } from '../screens/Sync/index.jsx';
+import { TeamReviewScreen } from '../screens/TeamReview/index.jsx';
 
 const Stack = createStackNavigator();
 
@@ -53,6 +61,14 @@ export function AppNavigator() {
         <Stack.Screen name="Profile" component={ProfileScreen} />
         <Stack.Screen name="Summary" component={SummaryScreen} />
         <Stack.Screen name="Record" component={RecordScreen} getId={({ params }) => params.checkId} />
+        <Stack.Screen name="StopDetail" component={StopDetailScreen} getId={({ params }) => params.stopId} />
+        <Stack.Screen name="Scan" component={ScanScreen} />
+        <Stack.Screen name="Asset" component={AssetScreen} />
+        <Stack.Screen name="History" component={HistoryScreen} />
+        <Stack.Screen name="Schedule" component={ScheduleScreen} />
+        <Stack.Screen name="TeamReview" component={TeamReviewScreen} />
+        <Stack.Screen name="Alerts" component={AlertsScreen} />
+        <Stack.Screen name="Sync" component={SyncScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

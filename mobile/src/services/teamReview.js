@@ -4,10 +4,9 @@ export function createTeamReview({ backend, callWithToken }, { sync }) {
     callWithToken((token) => backend.updateStop(token, stopId, changes));
 
   async function resolveStop(stopId, supervisorNote) {
-    const stop = await updateStop(stopId, { status: 'resolved', supervisorNote });
+    await updateStop(stopId, { status: 'resolved', supervisorNote });
     // Clears the stop's notice from this phone's JSAs.
     sync.pull();
-    return stop;
   }
 
   return {

@@ -34,5 +34,5 @@ export function useStartCheck() {
     />
   );
 
-  return { ...action, dialog };
+  return { ...action, startNewDraft, dialog };
 }

@@ -6,9 +6,8 @@ import {
   summarizeRecord,
 } from '@midrail/rules';
 import { COLORS } from '../../constants/theme.js';
-import { buildSection, ListRow, ListScreen, StatCards } from '../common/index.js';
+import { buildSection, ListRow, ListScreen, StatCards, StatusBanner } from '../common/index.js';
 import { AnswerCard, AnswerRow } from './AnswerCard.jsx';
-import { ResultBanner } from './ResultBanner.jsx';
 import { getResultStyle } from './resultStyle.js';
 import { StopCard } from './StopCard.jsx';
 
@@ -84,7 +83,7 @@ export function RecordList({ record, notices, details, onEditEntry, ...screenPro
       listHeader={
         <>
           {notices}
-          <ResultBanner {...describeSummary(summary)} />
+          <StatusBanner {...describeSummary(summary)} />
           <StatCards stats={stats} />
           {details}
         </>

@@ -1,4 +1,5 @@
 import { useRef, useState } from 'react';
+import { StopNotices } from '../../components/alerts/StopNotices.jsx';
 import { LoadingIndicator, Screen } from '../../components/common/index.js';
 import { DraftNotices } from '../../components/draft/DraftNotices.jsx';
 import { useDraft } from '../../hooks/useDraft.js';
@@ -49,6 +50,7 @@ export function CheckRunnerScreen({ route }) {
           jsaVersion={check.jsaVersion}
           firstAnsweredAt={check.firstAnsweredAt}
         />
+        <StopNotices jsaIds={[check.jsaId]} assetId={check.assetId} isOpenOnly />
         <QuestionPage
           ref={pageRef}
           checkId={checkId}

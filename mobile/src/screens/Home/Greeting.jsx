@@ -1,13 +1,16 @@
 import { getInitials } from '@midrail/rules';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
-import { AppText, Column, IconButton, Row } from '../../components/common/index.js';
+import { AppText, Badge, Column, IconButton, layoutStyles, Row } from '../../components/common/index.js';
 import { COLORS } from '../../constants/theme.js';
 import { useAccount } from '../../hooks/useAccount.js';
+import { useIsOffline } from '../../hooks/useIsOffline.js';
+import { Bell } from './Bell.jsx';
 
 export function Greeting() {
   const navigation = useNavigation();
   const { user, sites } = useAccount();
+  const isOffline = useIsOffline();
   const [firstName] = user.displayName.split(' ');
   const initials = getInitials(user.displayName);
   return (
@@ -16,10 +19,14 @@ export function Greeting() {
         <AppText role="heading" size={28} weight="bold" numberOfLines={1}>
           Hello {firstName}
         </AppText>
-        <AppText color={COLORS.secondary} numberOfLines={1}>
-          {sites.map((site) => site.name).join(', ') || 'No sites yet'}
-        </AppText>
+        <Row gap={6}>
+          {isOffline && <Badge label="Offline" icon="wifi-off" tone="warning" />}
+          <AppText color={COLORS.secondary} numberOfLines={1} style={layoutStyles.shrink}>
+            {sites.map((site) => site.name).join(', ') || 'No sites yet'}
+          </AppText>
+        </Row>{' '}
       </Column>
+      <Bell />
       <IconButton
         label={`Profile, ${initials}`}
         style={styles.avatar}

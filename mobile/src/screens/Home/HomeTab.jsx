@@ -1,23 +1,34 @@
+import { NotificationPrompt } from '../../components/alerts/NotificationPrompt.jsx';
 import { ListScreen, SectionTitle } from '../../components/common/index.js';
 import { SaveFailureNotice } from '../../components/draft/SaveFailureNotice.jsx';
+import { useAccount } from '../../hooks/useAccount.js';
+import { ActionTiles } from './ActionTiles.jsx';
 import { Greeting } from './Greeting.jsx';
 import { StatusCard } from './StatusCard.jsx';
+import { useDueSchedules } from './useDueSchedules.js';
 
-/** What the three tabs share: the greeting and the status card above a titled list. */
-export function HomeTab({ title, notice, ...listProps }) {
+function HomeOverview() {
+  const { user } = useAccount();
+  const { query, dueSchedules, nowMs } = useDueSchedules();
+  const hasSchedules = query.data?.length > 0;
   return (
-    <ListScreen
-      isAboveTabBar
-      header={<Greeting />}
-      listHeader={
-        <>
-          <SaveFailureNotice />
-          <StatusCard />
-          <SectionTitle>{title}</SectionTitle>
-          {notice}
-        </>
-      }
-      {...listProps}
-    />
+    <>
+      <SaveFailureNotice />
+      <StatusCard dueSchedules={dueSchedules} nowMs={nowMs} />
+      {(hasSchedules || user.role === 'supervisor') && <NotificationPrompt />}
+      <ActionTiles hasSchedules={hasSchedules} />
+    </>
   );
+}
+
+/** What the three tabs share: the greeting, the status card and the tiles, above a titled list. */
+export function HomeTab({ title, notice, ...listProps }) {
+  const listHeader = (
+    <>
+      <HomeOverview />
+      <SectionTitle>{title}</SectionTitle>
+      {notice}
+    </>
+  );
+  return <ListScreen isAboveTabBar header={<Greeting />} listHeader={listHeader} {...listProps} />;
 }

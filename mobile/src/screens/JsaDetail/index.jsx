@@ -1,5 +1,6 @@
 import { formatCount, joinDetails } from '@midrail/rules';
 import { useState } from 'react';
+import { StopNotices } from '../../components/alerts/StopNotices.jsx';
 import {
   AppText,
   Badge,
@@ -64,6 +65,7 @@ export function JsaDetailScreen({ route }) {
           />
         </ChipRow>
       )}
+      <StopNotices jsaIds={[jsaId]} assetId={assetId} />
     </>
   );
   const footer = jsa && (

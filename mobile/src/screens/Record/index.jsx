@@ -1,9 +1,18 @@
 import { describeRecordSubject } from '@midrail/rules';
-import { Button, Notice, QueryStatus, Screen, ScreenHeader } from '../../components/common/index.js';
+import {
+  Button,
+  ErrorNotice,
+  IconButton,
+  Notice,
+  QueryStatus,
+  Screen,
+  ScreenHeader,
+} from '../../components/common/index.js';
+import { RecordDetails } from '../../components/record/RecordDetails.jsx';
 import { RecordList } from '../../components/record/RecordList.jsx';
 import { useServices } from '../../context/ServicesContext.js';
+import { useAction } from '../../hooks/useAction.js';
 import { useQuery } from '../../hooks/useQuery.js';
-import { RecordDetails } from './RecordDetails.jsx';
 
 function DeliveryStatus({ isSynced }) {
   if (isSynced) {
@@ -30,11 +39,18 @@ function DeliveryStatus({ isSynced }) {
 /** The read-only Summary of a submitted check. */
 export function RecordScreen({ route, navigation }) {
   const { checkId, isJustSubmitted } = route.params;
-  const { records } = useServices();
+  const { records, recordSharing } = useServices();
   const query = useQuery(records.getRecord, checkId);
   const record = query.data;
+  const share = useAction(() => recordSharing.shareRecord(record));
 
-  const header = <ScreenHeader title="Summary" subtitle={record && describeRecordSubject(record)} />;
+  const header = (
+    <ScreenHeader title="Summary" subtitle={record && describeRecordSubject(record)}>
+      {record && (
+        <IconButton label="Share as PDF" icon={share.isRunning ? 'loader' : 'share-2'} onPress={share.run} />
+      )}
+    </ScreenHeader>
+  );
   if (!record) {
     return (
       <Screen header={header}>
@@ -46,7 +62,12 @@ export function RecordScreen({ route, navigation }) {
   const isSynced = record.state === 'synced';
   return (
     <RecordList
-      header={header}
+      header={
+        <>
+          {header}
+          <ErrorNotice message={share.errorMessage} />
+        </>
+      }
       footer={isJustSubmitted && <Button label="Done" onPress={navigation.goBack} />}
       record={record}
       notices={(isJustSubmitted || !isSynced) && <DeliveryStatus isSynced={isSynced} />}

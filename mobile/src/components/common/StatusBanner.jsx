@@ -1,8 +1,10 @@
 import { StyleSheet } from 'react-native';
 import { RADII, TONES } from '../../constants/theme.js';
-import { AppText, Column, Icon, Row } from '../common/index.js';
+import { AppText } from './AppText.jsx';
+import { Icon } from './Icon.jsx';
+import { Column, Row } from './Layout.jsx';
 
-export function ResultBanner({ tone, icon, title, reason }) {
+export function StatusBanner({ tone, icon, title, reason }) {
   const { color, tint } = TONES[tone];
   return (
     <Row accessible gap={12} style={[styles.banner, { backgroundColor: tint }]}>
