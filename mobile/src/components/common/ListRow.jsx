@@ -15,6 +15,7 @@ export function ListRow({
   tone = 'success',
   title,
   detail,
+  secondDetail,
   isEmphasized,
   trailing = <Icon name="chevron-right" color={COLORS.placeholder} />,
   children,
@@ -36,6 +37,11 @@ export function ListRow({
             color={emphasisColor ?? COLORS.secondary}
           >
             {detail}
+          </AppText>
+        ) : null}
+        {secondDetail ? (
+          <AppText size={12} color={COLORS.secondary}>
+            {secondDetail}
           </AppText>
         ) : null}
         {children ? (

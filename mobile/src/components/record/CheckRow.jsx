@@ -1,4 +1,4 @@
-import { describeRecordSubject, joinDetails } from '@midrail/rules';
+import { joinDetails } from '@midrail/rules';
 import { useNavigation } from '@react-navigation/native';
 import { formatDateTime } from '../../utils/formatDate.js';
 import { Badge, ListRow, Row } from '../common/index.js';
@@ -21,8 +21,9 @@ export function CheckRow({ check, isTeamList }) {
     <ListRow
       icon={icon}
       tone={tone}
-      title={describeRecordSubject(check)}
-      detail={joinDetails(isTeamList && check.userName, formatDateTime(check.submittedAt), check.siteName)}
+      title={check.jsaTitle}
+      detail={joinDetails(formatDateTime(check.submittedAt), isTeamList && check.userName)}
+      secondDetail={joinDetails(check.assetName, check.siteName)}
       onPress={() => navigation.navigate('Record', { checkId: check.id })}
     >
       <Row gap={6} isWrapping>

@@ -1,4 +1,4 @@
-import { NotificationPrompt } from '../../components/alerts/NotificationPrompt.jsx';
+import { useNotificationPrompt } from '../../components/alerts/useNotificationPrompt.jsx';
 import {
   AppText,
   Badge,
@@ -32,6 +32,7 @@ const EMPTY_STATE = {
 
 export function AlertsScreen({ navigation }) {
   const { alerts } = useServices();
+  const notificationPrompt = useNotificationPrompt();
   const query = useQuery(alerts.listAlerts);
   const isOffline = useIsOffline();
   const markRead = useAction(alerts.markAlertsRead);
@@ -80,7 +81,7 @@ export function AlertsScreen({ navigation }) {
         />
       }
       footer={footer}
-      listHeader={<NotificationPrompt />}
+      listHeader={notificationPrompt}
       query={query}
       renderItem={renderAlert}
       emptyState={EMPTY_STATE}

@@ -23,7 +23,8 @@ export function DueTab() {
         tone={tone}
         isEmphasized={tone === 'danger'}
         title={schedule.controlDescription}
-        detail={joinDetails(label, RECURRENCE_LABELS[schedule.recurrence], schedule.siteName)}
+        detail={joinDetails(label, RECURRENCE_LABELS[schedule.recurrence])}
+        secondDetail={joinDetails(schedule.jsaTitle, schedule.siteName)}
         onPress={() => start.run(schedule)}
       />
     );

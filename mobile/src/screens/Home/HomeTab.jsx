@@ -1,4 +1,4 @@
-import { NotificationPrompt } from '../../components/alerts/NotificationPrompt.jsx';
+import { useNotificationPrompt } from '../../components/alerts/useNotificationPrompt.jsx';
 import { ListScreen, SectionTitle } from '../../components/common/index.js';
 import { SaveFailureNotice } from '../../components/draft/SaveFailureNotice.jsx';
 import { useAccount } from '../../hooks/useAccount.js';
@@ -10,12 +10,13 @@ import { useDueSchedules } from './useDueSchedules.js';
 function HomeOverview() {
   const { user } = useAccount();
   const { query, dueSchedules, nowMs } = useDueSchedules();
+  const notificationPrompt = useNotificationPrompt();
   const hasSchedules = query.data?.length > 0;
   return (
     <>
       <SaveFailureNotice />
       <StatusCard dueSchedules={dueSchedules} nowMs={nowMs} />
-      {(hasSchedules || user.role === 'supervisor') && <NotificationPrompt />}
+      {(hasSchedules || user.role === 'supervisor') && notificationPrompt}
       <ActionTiles hasSchedules={hasSchedules} />
     </>
   );

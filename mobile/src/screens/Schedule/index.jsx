@@ -1,4 +1,4 @@
-import { NotificationPrompt } from '../../components/alerts/NotificationPrompt.jsx';
+import { useNotificationPrompt } from '../../components/alerts/useNotificationPrompt.jsx';
 import { ErrorNotice, ListScreen, ScreenHeader } from '../../components/common/index.js';
 import { useStartScheduledCheck } from '../../components/schedule/useStartScheduledCheck.jsx';
 import { useServices } from '../../context/ServicesContext.js';
@@ -13,6 +13,7 @@ const EMPTY_STATE = {
 };
 
 export function ScheduleScreen() {
+  const notificationPrompt = useNotificationPrompt();
   const query = useQuery(useServices().schedules.listSchedules);
   const nowMs = useNow();
   const start = useStartScheduledCheck();
@@ -21,7 +22,7 @@ export function ScheduleScreen() {
       <ListScreen
         header={<ScreenHeader title="My Schedule" subtitle="The controls you verify" />}
         footer={start.errorMessage && <ErrorNotice message={start.errorMessage} />}
-        listHeader={<NotificationPrompt />}
+        listHeader={notificationPrompt}
         query={query}
         renderItem={(schedule) => (
           <ScheduleCard schedule={schedule} nowMs={nowMs} onPress={() => start.run(schedule)} />

@@ -2,8 +2,8 @@ import { useServices } from '../../context/ServicesContext.js';
 import { useStore } from '../../hooks/useStore.js';
 import { Notice } from '../common/index.js';
 
-/** Gives the reason for notifications, and a way to turn them on, until they are on. */
-export function NotificationPrompt() {
+/** Returns a notice with the reason for notifications and a way to turn them on, or null once they are on. */
+export function useNotificationPrompt() {
   const { notifier, device } = useServices();
   const permission = useStore(notifier.store, (state) => state.permission);
   if (permission === null || permission === 'granted') return null;
