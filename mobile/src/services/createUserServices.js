@@ -24,11 +24,12 @@ export async function createUserServices({ session, notifier, ...dependencies },
     ...dependencies,
     userId,
     getToken: () => session.getToken(userId),
-    callWithToken: (request) => session.callWithToken(userId, request),
+    callWithToken: (request, isExpectedReply) => session.callWithToken(userId, request, isExpectedReply),
   };
 
   const sync = createUserSync(scope, {
     session,
+    saveChanges: () => checkStore.saveChanges(),
     onPulled: handlePull,
     onStopUploaded: () => checkStore.reloadStops(),
   });
@@ -62,9 +63,7 @@ export async function createUserServices({ session, notifier, ...dependencies },
   }
 
   await reloadState();
-  stopWork.finishStopEdits();
-  // An unreadable camera result must not keep the app from starting. Its answer still asks for evidence.
-  await photoEvidence.recoverPendingPhotos().catch(() => {});
+  await stopWork.finishStopEdits();
 
   return {
     userId,

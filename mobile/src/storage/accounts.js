@@ -19,6 +19,10 @@ export function listAccountsWithToken(sql) {
   return selectAccounts(sql, "status <> 'inactive'", []);
 }
 
+export async function hasAccounts(sql) {
+  return (await sql.getRow('SELECT 1 FROM accounts LIMIT 1')) !== null;
+}
+
 export async function activateAccount(sql, userId, nowMs) {
   await sql.run("UPDATE accounts SET status = 'draining' WHERE status = 'active'");
   await sql.run(

@@ -50,9 +50,10 @@ function deleteUnusedJsaVersions(sql, userId) {
   );
 }
 
-export function insertJsaVersions(sql, userId, jsas) {
+/** A pull sets `shouldReplace`, because it adds control owners and assets, which change within a version. */
+export function insertJsaVersions(sql, userId, jsas, { shouldReplace = false } = {}) {
   return sql.run(
-    `INSERT OR IGNORE INTO jsa_versions (user_id, jsa_id, version, document)
+    `INSERT OR ${shouldReplace ? 'REPLACE' : 'IGNORE'} INTO jsa_versions (user_id, jsa_id, version, document)
      SELECT ?, value ->> 'id', value ->> 'version', value FROM json_each(?)`,
     [userId, JSON.stringify(jsas)],
   );
@@ -77,7 +78,7 @@ async function writeJsas(sql, userId, { isFull, jsas, retiredJsaIds }) {
     [userId, JSON.stringify(jsas.map(buildJsaListing))],
   );
   await writeAssetLinks(sql, userId, { isFull, jsas, retiredJsaIds });
-  await insertJsaVersions(sql, userId, jsas);
+  await insertJsaVersions(sql, userId, jsas, { shouldReplace: true });
   await deleteUnusedJsaVersions(sql, userId);
 }
 

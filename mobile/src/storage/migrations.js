@@ -135,6 +135,7 @@ CREATE TABLE photos (
   uploaded_at INTEGER
 );
 CREATE INDEX photos_by_check ON photos (check_id);
+CREATE INDEX photos_with_file ON photos (uploaded_at) WHERE file_name IS NOT NULL;
 
 CREATE TABLE sync_items (
   id INTEGER PRIMARY KEY AUTOINCREMENT,

@@ -3,6 +3,8 @@ const SELECT_PHOTOS = `
     upload_state AS uploadState
   FROM photos`;
 
+export const IS_PHOTO_UNSENDABLE = "upload_state IN ('failed', 'lost')";
+
 export function insertPhoto(sql, userId, { id, checkId, takenAt, fileName }) {
   return sql.run(
     "INSERT INTO photos (id, user_id, check_id, taken_at, file_name, upload_state) VALUES (?, ?, ?, ?, ?, 'pending')",
@@ -36,8 +38,19 @@ export function markPhotoUploaded(sql, { id, remotePath }, nowMs) {
   );
 }
 
-export function updatePhotoUploadState(sql, photoId, uploadState) {
-  return sql.run('UPDATE photos SET upload_state = ? WHERE id = ?', [uploadState, photoId]);
+export function markPhotoFailed(sql, photoId) {
+  return sql.run("UPDATE photos SET upload_state = 'failed' WHERE id = ? AND upload_state = 'pending'", [
+    photoId,
+  ]);
+}
+
+/** Returns false, and changes nothing, unless the photo's file is gone or was refused. */
+export async function markPhotoLost(sql, userId, photoId) {
+  const rows = await sql.runReturning(
+    `UPDATE photos SET upload_state = 'lost' WHERE user_id = ? AND id = ? AND ${IS_PHOTO_UNSENDABLE} RETURNING id`,
+    [userId, photoId],
+  );
+  return rows.length > 0;
 }
 
 export async function listLostPhotoIds(sql, checkId) {
@@ -48,11 +61,11 @@ export async function listLostPhotoIds(sql, checkId) {
 }
 
 /** Lists local copies uploaded before `uploadedBeforeMs`, except those that a draft still shows. */
-export function listExpiredPhotoFiles(sql, userId, uploadedBeforeMs) {
+export function listExpiredPhotoFiles(sql, uploadedBeforeMs) {
   return sql.getRows(
-    `${SELECT_PHOTOS} WHERE user_id = ? AND file_name IS NOT NULL AND upload_state = 'uploaded'
+    `${SELECT_PHOTOS} WHERE file_name IS NOT NULL AND upload_state = 'uploaded'
        AND uploaded_at < ? AND check_id NOT IN (SELECT id FROM drafts)`,
-    [userId, uploadedBeforeMs],
+    [uploadedBeforeMs],
   );
 }
 

@@ -23,7 +23,8 @@ async function selectStopCopies(sql, condition, params) {
        (SELECT id FROM checks WHERE id = stops.check_id),
        (SELECT checks.id FROM checks INDEXED BY checks_following, json_each(checks.document, '$.followsStopIds')
         WHERE checks.user_id = stops.user_id AND follows_count > 0 AND value = stops.id)
-     ) AS linked_check_id
+     ) AS linked_check_id,
+     EXISTS (SELECT 1 FROM sync_items WHERE ref_id = stops.id AND state <> 'done') AS is_unsent
      FROM stops WHERE ${condition}`,
     params,
   );
@@ -32,10 +33,11 @@ async function selectStopCopies(sql, condition, params) {
     localStop: JSON.parse(row.document),
     serverStop: JSON.parse(row.server_document),
     linkedCheckId: row.linked_check_id,
+    isUnsent: Boolean(row.is_unsent),
   }));
 }
 
-/** Lists `{ id, localStop, serverStop, linkedCheckId }`. One of the two copies may be null. */
+/** Lists `{ id, localStop, serverStop, linkedCheckId, isUnsent }`. One of the two copies may be null. */
 export function listStopCopies(sql, userId) {
   return selectStopCopies(sql, 'user_id = ?', [userId]);
 }

@@ -1,9 +1,12 @@
+import { IS_PHOTO_UNSENDABLE } from './photos.js';
+
 const ITEM_COLUMNS = `
   id, kind, ref_id AS refId, check_id AS checkId, label, state, attempts, last_error AS lastError,
   next_attempt_at AS nextAttemptAt, completed_at AS completedAt`;
 
-// A failed stop keeps trying. Other failed items wait for the user to tap Retry.
-const IS_AUTOMATIC = "state <> 'done' AND (state <> 'failed' OR kind = 'stopEvent')";
+// A failed item waits for Retry, unless it is a stop or its user has signed out and cannot tap Retry.
+const IS_AUTOMATIC = `state <> 'done' AND (state <> 'failed' OR kind = 'stopEvent'
+  OR user_id IN (SELECT user_id FROM accounts WHERE status = 'draining'))`;
 
 const IS_WAITING_FOR_DEPENDENCY = `(kind = 'check' AND EXISTS (
   SELECT 1 FROM sync_items dependency
@@ -64,14 +67,18 @@ export function deleteItem(sql, refId) {
   return sql.run('DELETE FROM sync_items WHERE ref_id = ?', [refId]);
 }
 
-export function requeueSendingItems(sql) {
-  return sql.run("UPDATE sync_items SET state = 'queued' WHERE state = 'sending'");
+/** Requeues interrupted uploads, and ends the backoff of stops. */
+export function requeueItemsAtLaunch(sql) {
+  return sql.run(
+    `UPDATE sync_items SET state = iif(state = 'sending', 'queued', state), next_attempt_at = NULL
+     WHERE state <> 'done' AND (state = 'sending' OR kind = 'stopEvent')`,
+  );
 }
 
-/** Brings every stored wait forward to `latestMs`, which matters after the clock has been set back. */
-export function capWaits(sql, userId, latestMs) {
+/** Makes due each item whose next attempt is after `latestMs`. */
+export function clearWaitsAfter(sql, userId, latestMs) {
   return sql.run(
-    "UPDATE sync_items SET next_attempt_at = ?2 WHERE user_id = ?1 AND state <> 'done' AND next_attempt_at > ?2",
+    "UPDATE sync_items SET next_attempt_at = NULL WHERE user_id = ? AND state <> 'done' AND next_attempt_at > ?",
     [userId, latestMs],
   );
 }
@@ -108,11 +115,20 @@ export function countUnsentItems(sql, userId) {
   );
 }
 
+export async function countUnsentRecords(sql, refIds) {
+  const { unsentCount } = await sql.getRow(
+    `SELECT count(*) AS unsentCount FROM sync_items
+     WHERE ref_id IN (SELECT value FROM json_each(?)) AND state <> 'done'`,
+    [JSON.stringify(refIds)],
+  );
+  return unsentCount;
+}
+
 /** Lists unsent items, stops first. `canSkip` marks a photo whose file is gone or was refused. */
 export function listUnsentItems(sql, userId) {
   return sql.getRows(
     `SELECT ${ITEM_COLUMNS}, ${IS_WAITING_FOR_DEPENDENCY} AS isWaitingForDependency,
-       EXISTS (SELECT 1 FROM photos WHERE id = ref_id AND upload_state = 'failed') AS canSkip
+       EXISTS (SELECT 1 FROM photos WHERE id = ref_id AND ${IS_PHOTO_UNSENDABLE}) AS canSkip
      FROM sync_items WHERE user_id = ? AND state <> 'done' ORDER BY kind = 'stopEvent' DESC, id`,
     [userId],
   );

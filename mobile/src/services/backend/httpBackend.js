@@ -1,18 +1,31 @@
 import axios from 'axios';
 import { ConnectionError, HttpError, UnexpectedReplyError } from './backendErrors.js';
+import { createConcurrencyLimit } from './concurrencyLimit.js';
 
 const REQUEST_TIMEOUT_MS = 20_000;
 const TRANSFER_TIMEOUT_MS = 120_000;
+// Android allows five requests per host. Three bulk uploads and a pull always leave one free for a stop.
+const MAX_BULK_UPLOADS = 3;
+
+/** Describes a `status` that the server's own proxy can send. Returns null for a Wi-Fi login page's. */
+function describeProxyStatus(status) {
+  if (status === 413) return 'The upload is too large for the server.';
+  if (status === 429) return 'The server is busy.';
+  return status >= 500 && status !== 511 ? 'The server is having trouble.' : null;
+}
 
 function convertAxiosError({ response, code }) {
   if (!response) {
     return new ConnectionError(code === 'ETIMEDOUT' ? 'The server took too long to answer.' : undefined);
   }
   const { status, data, headers } = response;
-  const fallbackMessage = status >= 500 ? 'The server is having trouble.' : 'The server refused the request.';
-  return new HttpError(status, typeof data?.message === 'string' ? data.message : fallbackMessage, {
+  const message = typeof data?.message === 'string' ? data.message : describeProxyStatus(status);
+  // Only the API's own 401 may end a session, and only its own 403 may refuse a photo.
+  if (!message) return new UnexpectedReplyError();
+  const retryAfterSeconds = Number(headers['retry-after']);
+  return new HttpError(status, message, {
     details: data?.details,
-    retryAfterMs: Number(headers['retry-after']) * 1000 || undefined,
+    retryAfterMs: retryAfterSeconds >= 1 ? retryAfterSeconds * 1000 : undefined,
   });
 }
 
@@ -25,6 +38,8 @@ export function createHttpBackend(baseUrl) {
     timeout: REQUEST_TIMEOUT_MS,
     transitional: { clarifyTimeoutError: true },
   });
+  // The limit is here and not in the queue, because each user of a phone has a queue.
+  const runBulkUpload = createConcurrencyLimit(MAX_BULK_UPLOADS);
   const buildHeaders = (token) => (token ? { Authorization: `Bearer ${token}` } : {});
 
   async function sendRequest(token, method, url, config = {}) {
@@ -45,7 +60,7 @@ export function createHttpBackend(baseUrl) {
     const data = new FormData();
     Object.entries(fields).forEach(([name, value]) => data.append(name, value));
     data.append('file', file);
-    return sendRequest(token, 'post', '/photos', { data, timeout: TRANSFER_TIMEOUT_MS });
+    return runBulkUpload(() => sendRequest(token, 'post', '/photos', { data, timeout: TRANSFER_TIMEOUT_MS }));
   }
 
   return {
@@ -55,7 +70,7 @@ export function createHttpBackend(baseUrl) {
     pullChanges: (token, since) =>
       sendRequest(token, 'get', '/sync/pull', { params: { since }, timeout: TRANSFER_TIMEOUT_MS }),
     uploadPhoto,
-    uploadCheck: (token, data) => sendRequest(token, 'post', '/checks', { data }),
+    uploadCheck: (token, data) => runBulkUpload(() => sendRequest(token, 'post', '/checks', { data })),
     uploadStop: (token, data) => sendRequest(token, 'post', '/stop-events', { data }),
     listChecks: (token, params) => sendRequest(token, 'get', '/checks', { params }),
     getCheck: (token, checkId) => sendRequest(token, 'get', `/checks/${checkId}`),

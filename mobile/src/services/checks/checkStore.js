@@ -64,7 +64,7 @@ export function createCheckStore({ userId, database }, { onStopQueued }) {
     const previousStop = getStop(stop.id);
     if (!previousStop) store.setState({ unstoredStopIds: [...store.getState().unstoredStopIds, stop.id] });
     if (stop.revision !== previousStop?.revision) {
-      addWrite(`stopUpload:${stop.id}`, (sql) => enqueueStop(sql, stop));
+      addWrite(`stopUpload:${stop.id}`, (sql) => enqueueStop(sql, stop), { isSilent: false });
       hasQueuedStop = true;
     }
     addWrite(`stop:${stop.id}`, (sql) => upsertStop(sql, userId, stop));

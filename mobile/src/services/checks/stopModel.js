@@ -1,4 +1,4 @@
-import { getStopStatus } from '@midrail/rules';
+import { getStopStatus, sanitizeText, truncateText } from '@midrail/rules';
 
 const SERVER_FIELDS = [
   'receivedAt',
@@ -45,15 +45,46 @@ export function reviseStop(stop, changes) {
   return { ...revisedStop, status: getStopStatus(revisedStop) };
 }
 
+/** Returns `comment` as the server stores it. */
+function normalizeComment(comment) {
+  return sanitizeText(truncateText(comment));
+}
+
+function mergeComments(serverComment, localComment) {
+  if (serverComment.includes(normalizeComment(localComment).trim())) return serverComment;
+  return localComment.includes(serverComment) ? localComment : `${serverComment}\n${localComment}`;
+}
+
+/** Returns the copy with the current comment. Unsent evidence that another phone has overtaken is rebased. */
+function selectCurrentCopy({ localStop, serverStop, isUnsent }) {
+  if (!localStop) return serverStop;
+  if (!serverStop || localStop.revision > serverStop.revision) return localStop;
+  const isSameRevision = localStop.revision === serverStop.revision;
+  if (isSameRevision && localStop.hasUnfinishedEdit) return localStop;
+
+  if (isUnsent || localStop.hasUnfinishedEdit) {
+    const comment = mergeComments(serverStop.comment, localStop.comment);
+    const hasNewPhoto = localStop.photoIds.some((photoId) => !serverStop.photoIds.includes(photoId));
+    if (hasNewPhoto || comment !== serverStop.comment) {
+      return { ...localStop, comment, revision: serverStop.revision + 1 };
+    }
+  }
+  return isSameRevision && normalizeComment(localStop.comment) === serverStop.comment
+    ? localStop
+    : serverStop;
+}
+
 /** Combines the phone's and the server's copy of a stop. Neither can clear a fact that the other has. */
-export function mergeStopCopies({ localStop, serverStop, linkedCheckId }) {
-  const isServerNewer = !localStop || serverStop?.revision > localStop.revision;
-  const stop = { ...(isServerNewer ? serverStop : localStop) };
+export function mergeStopCopies(copies) {
+  const { localStop, serverStop, linkedCheckId } = copies;
+  const stop = { ...selectCurrentCopy(copies) };
   for (const field of [...SERVER_FIELDS, 'adviser', 'resumedAt']) {
     stop[field] = serverStop?.[field] ?? localStop?.[field] ?? null;
   }
   return {
     ...stop,
+    photoIds: [...new Set([...(serverStop?.photoIds ?? []), ...(localStop?.photoIds ?? [])])],
+    lostPhotoIds: serverStop?.lostPhotoIds ?? [],
     linkedCheckId: linkedCheckId ?? serverStop?.linkedCheckId ?? null,
     status: getStopStatus(stop),
   };

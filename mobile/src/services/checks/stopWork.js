@@ -8,8 +8,10 @@ export function createStopWork({ clock }, checkStore) {
 
   /** Returns the draft answer that shares the stop's evidence, if its draft is loaded. */
   function findLinkedAnswer(stop) {
-    const answer = getDraft(stop.checkId)?.answers[stop.questionId];
-    return answer?.stopId === stop.id ? answer : undefined;
+    const draft = getDraft(stop.checkId);
+    const answer = draft?.answers[stop.questionId];
+    // A locked draft's row is being deleted. A write to its answer would fail, and block every later write.
+    return answer?.stopId === stop.id && !draft.isLocked ? answer : undefined;
   }
 
   /** Loads the stop's draft, so that evidence reaches its answer too. Call it before editing the stop. */
@@ -27,17 +29,18 @@ export function createStopWork({ clock }, checkStore) {
     });
   }
 
-  /** Queues every comment typed since its stop's last revision, including one interrupted by a relaunch. */
-  function finishStopEdits() {
-    const editedStops = checkStore.getState().stops.filter((stop) => stop.hasUnfinishedEdit);
-    editedStops.forEach((stop) => applyChanges({ stop: reviseStop(stop, {}) }));
+  /** Queues a new revision of each stop that matches `predicate`. Resolves to false when saving fails. */
+  function reviseStops(predicate) {
+    const stops = checkStore.getState().stops.filter(predicate);
+    stops.forEach((stop) => applyChanges({ stop: reviseStop(stop, {}) }));
+    return checkStore.saveChanges();
   }
 
+  /** Queues every comment typed since its stop's last revision, including one interrupted by a relaunch. */
+  const finishStopEdits = () => reviseStops((stop) => stop.hasUnfinishedEdit);
+
   /** Queues again each stop that has `photoId`, so that the server learns of a change to that photo. */
-  function resendStopsWithPhoto(photoId) {
-    const stops = checkStore.getState().stops.filter((stop) => stop.photoIds.includes(photoId));
-    return Promise.all(stops.map((stop) => applyChanges({ stop: reviseStop(stop, {}) })));
-  }
+  const resendStopsWithPhoto = (photoId) => reviseStops((stop) => stop.photoIds.includes(photoId));
 
   /** Returns false, and changes nothing, while `findResumeErrors` finds any. */
   function resumeWork(stopId, advice) {

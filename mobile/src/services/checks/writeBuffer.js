@@ -10,23 +10,25 @@ export function createWriteBuffer(database) {
   const flushWrites = coalesceCalls(async () => {
     const batch = [...pendingWrites];
     if (batch.length === 0) return;
-    // Screens read these rows from the in-memory state, so a keystroke need not reload their queries.
     await database.write(
       async (sql) => {
-        for (const [, write] of batch) await write(sql);
+        for (const [, { write }] of batch) await write(sql);
       },
-      { isSilent: true },
+      { isSilent: batch.every(([, { isSilent }]) => isSilent) },
     );
-    for (const [key, write] of batch) {
-      if (pendingWrites.get(key) === write) pendingWrites.delete(key);
+    for (const [key, entry] of batch) {
+      if (pendingWrites.get(key) === entry) pendingWrites.delete(key);
     }
   });
 
   return {
-    /** Buffers `write(sql)` after all others, and drops any earlier write with the same `key`. */
-    addWrite(key, write) {
+    /**
+     * Buffers `write(sql)` after all others, and drops any earlier write with the same `key`. It is silent
+     * by default: screens read most of these rows from memory, so a keystroke need not reload their queries.
+     */
+    addWrite(key, write, { isSilent = true } = {}) {
       pendingWrites.delete(key);
-      pendingWrites.set(key, write);
+      pendingWrites.set(key, { write, isSilent });
     },
     hasPendingWrites: () => pendingWrites.size > 0,
     flushWrites,

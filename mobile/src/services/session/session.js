@@ -1,4 +1,4 @@
-import { LIMITS, MINUTE_MS } from '@midrail/rules';
+import { DAY_MS, LIMITS, MINUTE_MS } from '@midrail/rules';
 import {
   activateAccount,
   getAccount,
@@ -6,9 +6,9 @@ import {
   updateAccountStatus,
   updateLastAuthenticatedAt,
 } from '../../storage/accounts.js';
+import { createSerialQueue } from '../../storage/serialQueue.js';
 import { countUnsentItems } from '../../storage/syncItems.js';
 import { HttpError, UnexpectedReplyError } from '../backend/backendErrors.js';
-import { createSerialQueue } from '../../storage/serialQueue.js';
 import { createStore } from '../store.js';
 import { applyPull } from '../sync/applyPull.js';
 import { createTokenVault } from './tokenVault.js';
@@ -30,10 +30,16 @@ export function createSession({ database, device, backend, clock }) {
     await vault.deleteToken(userId);
   }
 
+  /** Ends the session after 30 days with no reply. A signed-out user's token is left for the server to refuse. */
   function expireIfStale(userId) {
     return enqueueTransition(async () => {
-      const { lastAuthenticatedAt } = await readAccount(userId);
-      if (clock.now() - lastAuthenticatedAt > LIMITS.phoneSessionMs) await dropSession(userId);
+      const { status, lastAuthenticatedAt, pullStamp } = await readAccount(userId);
+      const nowMs = clock.now();
+      if (status !== 'active' || nowMs - lastAuthenticatedAt <= LIMITS.phoneSessionMs) return;
+      // A reply cannot predate the server's stamp. If it seems to, a slow clock has since been corrected.
+      const stampMs = Date.parse(pullStamp);
+      const isClockCorrected = lastAuthenticatedAt < stampMs - DAY_MS && nowMs > stampMs - DAY_MS;
+      await (isClockCorrected ? extendSession(userId) : dropSession(userId));
     });
   }
 
@@ -43,20 +49,25 @@ export function createSession({ database, device, backend, clock }) {
     });
   }
 
-  async function recordAuthenticatedReply(userId) {
+  async function extendSession(userId) {
     const nowMs = clock.now();
     if (Math.abs(nowMs - (lastRecordedReplyTimes.get(userId) ?? Infinity)) < MINUTE_MS) return;
-    lastRecordedReplyTimes.set(userId, nowMs);
     await database.write((sql) => updateLastAuthenticatedAt(sql, userId, nowMs), { isSilent: true });
+    lastRecordedReplyTimes.set(userId, nowMs);
   }
 
-  /** Runs `request(token)` with the token of `userId`. A 401 ends that user's session. */
-  async function callWithToken(userId, request) {
+  /**
+   * Runs `request(token)` with the token of `userId`. A 401 ends that user's session.
+   * A reply that fails `isExpectedReply` did not come from the server, and does not extend the session.
+   */
+  async function callWithToken(userId, request, isExpectedReply = () => true) {
     const token = await vault.getToken(userId);
     try {
       if (!token) throw new HttpError(401, 'Sign in to continue.');
       const reply = await request(token);
-      await recordAuthenticatedReply(userId);
+      if (!isExpectedReply(reply)) throw new UnexpectedReplyError();
+      // A full disk must not turn a good reply into a failure. The next reply writes the time again.
+      await extendSession(userId).catch(() => {});
       return reply;
     } catch (error) {
       if (error.status === 401) await expireToken(userId, token);
@@ -101,7 +112,10 @@ export function createSession({ database, device, backend, clock }) {
     const token = await enqueueTransition(async () => {
       const { status } = await readAccount(userId);
       const { unsentCount } = await database.read((sql) => countUnsentItems(sql, userId));
-      return status === 'draining' && unsentCount === 0 ? vault.getToken(userId) : null;
+      if (status !== 'draining' || unsentCount > 0) return null;
+      const storedToken = await vault.getToken(userId);
+      if (!storedToken) await dropSession(userId);
+      return storedToken;
     });
     if (!token) return;
     await backend.logout(token).catch((error) => {

@@ -20,7 +20,8 @@ export function createTokenVault(tokenStore) {
     },
     async deleteToken(userId) {
       tokensByUserId.set(userId, null);
-      await tokenStore.deleteToken(userId);
+      // A token left in the keychain is never used, because SQLite says who has a session.
+      await tokenStore.deleteToken(userId).catch(() => {});
     },
   };
 }

@@ -1,5 +1,5 @@
 import { getAccount } from '../../storage/accounts.js';
-import { findPhoto, updatePhotoUploadState } from '../../storage/photos.js';
+import { markPhotoLost } from '../../storage/photos.js';
 import {
   countUnsentItems,
   deleteItem,
@@ -7,6 +7,7 @@ import {
   listUnsentItems,
   resetUnsentItems,
 } from '../../storage/syncItems.js';
+import { SAVE_FAILED_MESSAGE, UserError } from '../userError.js';
 
 const COMPLETED_ITEM_COUNT = 30;
 
@@ -29,13 +30,10 @@ export function createQueueStatus({ userId, database }, { sync, stopWork }) {
 
   /** Lets a check go without a photo that is gone or was refused. The photo keeps its id and shows as lost. */
   async function skipPhoto(photoId) {
-    await database.write(async (sql) => {
-      const photo = await findPhoto(sql, userId, photoId);
-      if (photo.uploadState !== 'failed') return;
-      await updatePhotoUploadState(sql, photoId, 'lost');
-      await deleteItem(sql, photoId);
-    });
-    await stopWork.resendStopsWithPhoto(photoId);
+    if (!(await database.write((sql) => markPhotoLost(sql, userId, photoId)))) return;
+    if (!(await stopWork.resendStopsWithPhoto(photoId))) throw new UserError(SAVE_FAILED_MESSAGE);
+    // The item goes last, so that Sync offers the skip again if the app is killed before this point.
+    await database.write((sql) => deleteItem(sql, photoId));
     await sync.processQueue();
   }
 

@@ -1,32 +1,40 @@
 const POLL_INTERVAL_MS = 30_000;
 
-/** Syncs now, on reconnect, on foreground, and every 30 s in the foreground. Returns a function that stops it. */
-export function startSyncTriggers({ device, clock, connectivity, syncAllUsers }) {
+/**
+ * Calls `requestSync(options)` now, on sign-in, reconnect and foreground, and every 30 s in the foreground.
+ * Returns a function that stops it.
+ */
+export function startSyncTriggers({ device, clock, connectivity, session }, { requestSync, onBackground }) {
   let pollTimer = null;
 
   function schedulePoll() {
     pollTimer = clock.setTimeout(() => {
       schedulePoll();
-      return syncAllUsers();
+      return requestSync();
     }, POLL_INTERVAL_MS);
   }
 
-  async function handleForegroundChange(isForeground) {
+  function handleForegroundChange(isForeground) {
     clock.clearTimeout(pollTimer);
-    if (!isForeground) return;
+    if (!isForeground) return onBackground();
     schedulePoll();
-    await syncAllUsers({ shouldRetryStops: true });
+    return requestSync({ shouldRetryStops: true });
   }
 
   async function handleNetworkChange(isOnline) {
     const hasReconnected = isOnline && !connectivity.getState().isOnline;
     connectivity.setState({ isOnline });
-    if (hasReconnected) await syncAllUsers({ shouldRetryStops: true });
+    if (hasReconnected) await requestSync({ shouldRetryStops: true });
+  }
+
+  function handleSessionChange() {
+    if (session.store.getState().userId) requestSync({ shouldRetryStops: true });
   }
 
   const unsubscribers = [
     device.network.subscribe(handleNetworkChange),
     device.appState.subscribe(handleForegroundChange),
+    session.store.subscribe(handleSessionChange),
   ];
   handleForegroundChange(true);
 

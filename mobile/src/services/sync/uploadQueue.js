@@ -1,22 +1,22 @@
 import { getAccount } from '../../storage/accounts.js';
 import {
-  capWaits,
   claimDueItems,
+  clearWaitsAfter,
   completeItem,
   findNextAttemptTime,
   rescheduleItem,
 } from '../../storage/syncItems.js';
+import { ConnectionError } from '../backend/backendErrors.js';
 import { coalesceCalls } from '../coalesceCalls.js';
 import { MAX_WAIT_MS, MIN_WAIT_MS, planRetry } from './retryPolicy.js';
 import { createUploaders } from './uploaders.js';
 
-// Android allows five requests per host. Three bulk uploads and a pull always leave one free for a stop.
-const MAX_BULK_UPLOADS = 3;
-const MAX_UPLOADS_BY_KIND = { stopEvent: 4, check: MAX_BULK_UPLOADS, photo: MAX_BULK_UPLOADS - 1 };
+// Photos get fewer slots than the backend client allows in all, so that slow ones hold up no other check.
+const MAX_UPLOADS_BY_KIND = { stopEvent: 4, check: 3, photo: 2 };
 
 /** Uploads one user's sync items. `onUploaded(item)` runs after each is stored as done. */
 export function createUploadQueue(scope, { onUploaded }) {
-  const { userId, database, connectivity, clock } = scope;
+  const { userId, database, device, connectivity, clock } = scope;
   const uploaders = createUploaders(scope);
   const activeItems = new Set();
   // A task outlives its item's slot: it also starts the uploads that follow.
@@ -24,15 +24,6 @@ export function createUploadQueue(scope, { onUploaded }) {
   let retryTimer = null;
 
   const isOnline = () => connectivity.getState().isOnline;
-
-  function countFreeSlots(kind, busyItems) {
-    const kindSlots = MAX_UPLOADS_BY_KIND[kind] - busyItems.filter((item) => item.kind === kind).length;
-    if (kind === 'stopEvent') return kindSlots;
-    return Math.min(
-      kindSlots,
-      MAX_BULK_UPLOADS - busyItems.filter((item) => item.kind !== 'stopEvent').length,
-    );
-  }
 
   function scheduleRetry(delayMs) {
     clock.clearTimeout(retryTimer);
@@ -43,12 +34,13 @@ export function createUploadQueue(scope, { onUploaded }) {
     const { status } = await getAccount(sql, userId);
     if (status === 'inactive') return [];
     const nowMs = clock.now();
-    await capWaits(sql, userId, nowMs + MAX_WAIT_MS);
+    // No wait is longer than MAX_WAIT_MS unless the clock has been set back since it was stored.
+    await clearWaitsAfter(sql, userId, nowMs + MAX_WAIT_MS);
 
     const excludedIds = [...activeItems].map((item) => item.id);
     const claimedItems = [];
-    for (const kind of Object.keys(MAX_UPLOADS_BY_KIND)) {
-      const limit = countFreeSlots(kind, [...activeItems, ...claimedItems]);
+    for (const [kind, maxUploadCount] of Object.entries(MAX_UPLOADS_BY_KIND)) {
+      const limit = maxUploadCount - [...activeItems].filter((item) => item.kind === kind).length;
       if (limit > 0)
         claimedItems.push(...(await claimDueItems(sql, userId, { kind, limit, excludedIds, nowMs })));
     }
@@ -57,14 +49,22 @@ export function createUploadQueue(scope, { onUploaded }) {
     return claimedItems;
   }
 
+  async function recordFailure(item, error) {
+    // A request fails as soon as the signal goes, which is before the network listener hears of it.
+    if (error instanceof ConnectionError && !(await device.network.isConnected())) {
+      connectivity.setState({ isOnline: false });
+    }
+    const retry = planRetry(item, error, { isOnline: isOnline(), nowMs: clock.now() });
+    await database.write((sql) => rescheduleItem(sql, item.id, retry));
+  }
+
   async function uploadItem(item) {
     const { send, saveReply } = uploaders[item.kind];
     let reply;
     try {
       reply = await send(item);
     } catch (error) {
-      const retry = planRetry(item, error, { isOnline: isOnline(), nowMs: clock.now() });
-      await database.write((sql) => rescheduleItem(sql, item.id, retry));
+      await recordFailure(item, error);
       return;
     }
     await database.write(async (sql) => {

@@ -1,40 +1,11 @@
-import { truncateText } from '@midrail/rules';
 import { findCheck, markCheckSynced } from '../../storage/checks.js';
-import {
-  findPhoto,
-  listLostPhotoIds,
-  markPhotoUploaded,
-  updatePhotoUploadState,
-} from '../../storage/photos.js';
+import { findPhoto, listLostPhotoIds, markPhotoFailed, markPhotoUploaded } from '../../storage/photos.js';
 import { getStopCopies, upsertServerStops } from '../../storage/stops.js';
-import { UnexpectedReplyError } from '../backend/backendErrors.js';
 import { mergeStopCopies } from '../checks/stopModel.js';
 import { UserError } from '../userError.js';
+import { buildStopPayload } from './stopPayload.js';
 
 const PHOTO_REFUSAL_STATUSES = [400, 403, 409, 413, 415, 422];
-
-function buildStopPayload(stop, lostPhotoIds) {
-  const { id, checkId, siteId, jsaId, jsaVersion, assetId, questionId, value, photoIds } = stop;
-  const { revision, raisedAt, adviser, resumedAt } = stop;
-  return {
-    id,
-    checkId,
-    siteId,
-    jsaId,
-    jsaVersion,
-    assetId,
-    questionId,
-    value,
-    photoIds,
-    revision,
-    raisedAt,
-    adviser,
-    resumedAt,
-    // An over-long comment must not delay the stop. The full text stays on the phone until it is shortened.
-    comment: truncateText(stop.comment),
-    lostPhotoIds: lostPhotoIds.filter((photoId) => photoIds.includes(photoId)),
-  };
-}
 
 /**
  * One uploader per item kind. `send(item)` returns the server's reply once it has echoed the record,
@@ -46,38 +17,41 @@ export function createUploaders({ userId, database, device, backend, callWithTok
       ...(await findCheck(sql, userId, refId)),
       lostPhotoIds: await listLostPhotoIds(sql, refId),
     }));
-    const reply = await callWithToken((token) => backend.uploadCheck(token, check));
-    if (reply.id !== refId) throw new UnexpectedReplyError();
-    return reply;
+    return callWithToken(
+      (token) => backend.uploadCheck(token, check),
+      (reply) => reply.id === refId,
+    );
   }
 
   async function sendStop({ refId, checkId }) {
-    const payload = await database.read(async (sql) =>
-      buildStopPayload(
-        mergeStopCopies(await getStopCopies(sql, refId)),
-        await listLostPhotoIds(sql, checkId),
-      ),
-    );
-    const reply = await callWithToken((token) => backend.uploadStop(token, payload));
-    const isEchoed = reply.id === refId && reply.revision >= payload.revision;
-    if (!isEchoed) throw new UnexpectedReplyError();
-    return reply;
+    const { copies, lostPhotoIds } = await database.read(async (sql) => ({
+      copies: await getStopCopies(sql, refId),
+      lostPhotoIds: await listLostPhotoIds(sql, checkId),
+    }));
+    const uploadRevision = (stop) =>
+      callWithToken(
+        (token) => backend.uploadStop(token, buildStopPayload(stop, lostPhotoIds)),
+        (reply) => reply.id === refId && reply.revision >= stop.revision,
+      );
+    const serverStop = await uploadRevision(mergeStopCopies(copies));
+    // The server ignores the evidence of a revision number that another phone has already used.
+    const mergedStop = mergeStopCopies({ ...copies, serverStop });
+    return mergedStop.revision > serverStop.revision ? uploadRevision(mergedStop) : serverStop;
   }
 
   async function sendPhoto({ refId }) {
     const { id, checkId, takenAt, fileName } = await database.read((sql) => findPhoto(sql, userId, refId));
-    const markUnsendable = () => database.write((sql) => updatePhotoUploadState(sql, id, 'failed'));
+    const markUnsendable = () => database.write((sql) => markPhotoFailed(sql, id));
     const file = await device.photoFiles.createUploadPart(fileName);
     if (!file) {
       await markUnsendable();
       throw new UserError('This photo is no longer on the phone.');
     }
     try {
-      const reply = await callWithToken((token) =>
-        backend.uploadPhoto(token, { id, checkId, takenAt, file }),
+      return await callWithToken(
+        (token) => backend.uploadPhoto(token, { id, checkId, takenAt, file }),
+        (reply) => reply.id === id && Boolean(reply.remotePath),
       );
-      if (reply.id !== id || !reply.remotePath) throw new UnexpectedReplyError();
-      return reply;
     } catch (error) {
       if (PHOTO_REFUSAL_STATUSES.includes(error.status)) await markUnsendable();
       throw error;

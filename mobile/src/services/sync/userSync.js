@@ -8,7 +8,7 @@ import { pullChanges } from './pullChanges.js';
 import { createUploadQueue } from './uploadQueue.js';
 
 /** Runs one user's uploads and pulls. State: `{ pullError, isServerUnreachable }`. Nothing here rejects. */
-export function createUserSync(scope, { session, onPulled, onStopUploaded }) {
+export function createUserSync(scope, { session, saveChanges, onPulled, onStopUploaded }) {
   const { userId, database, connectivity } = scope;
   const store = createStore({ pullError: null, isServerUnreachable: false });
 
@@ -53,8 +53,10 @@ export function createUserSync(scope, { session, onPulled, onStopUploaded }) {
   }
 
   async function syncNow({ shouldRetryStops = false } = {}) {
+    // A stop whose write failed is only in memory. It is stored and sent as soon as storage allows.
+    const isSaved = await saveChanges();
     await Promise.all([shouldRetryStops ? retryStops() : queue.processQueue(), pull()]);
-    await session.revokeIfDrained(userId).catch(recordPullError);
+    if (isSaved) await session.revokeIfDrained(userId).catch(recordPullError);
   }
 
   return { store, processQueue: queue.processQueue, pull, syncNow };
