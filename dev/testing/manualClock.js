@@ -28,7 +28,7 @@ export function createManualClock(startMs = Date.now()) {
         elapsedMs = Math.max(elapsedMs, timer.dueMs);
         await timer.callback();
       }
-      elapsedMs = untilMs;
+      elapsedMs = Math.max(elapsedMs, untilMs);
     },
   };
 }

@@ -1,53 +1,31 @@
-import { setImmediate } from 'node:timers/promises';
-import { ConnectionError } from '@midrail/mobile/src/services/backend/backendErrors.js';
 import { createHttpBackend } from '@midrail/mobile/src/services/backend/httpBackend.js';
 import { createServices } from '@midrail/mobile/src/services/createServices.js';
 import initSqlJs from 'sql.js';
 import { getPassingValue } from '../sample/recordBuilder.js';
 import { createManualClock } from './manualClock.js';
 import { selectRows } from './sqliteConnection.js';
-import { createHardware, createTestDevice } from './testDevice.js';
+import { createHardware } from './testDevice.js';
+import { createTestLaunch } from './testLaunch.js';
 import { TEST_PASSWORD } from './testOrganisation.js';
 
 const { Database } = await initSqlJs();
-
-const waitForever = () => new Promise(() => {});
-
-/** Makes each request fail while `hardware` is offline, and hang once `launch` has been killed. */
-function guardBackend({ getPhotoSource, ...requestMethods }, hardware, launch) {
-  const guardedMethods = Object.entries(requestMethods).map(([name, sendRequest]) => [
-    name,
-    async (...args) => {
-      if (launch.isKilled) await waitForever();
-      if (!hardware.isOnline) throw new ConnectionError();
-      return sendRequest(...args).finally(() => launch.isKilled && waitForever());
-    },
-  ]);
-  return { ...Object.fromEntries(guardedMethods), getPhotoSource };
-}
 
 /**
  * The real phone services on real SQLite, without screens. `services` holds the app's services and,
  * once signed in, the user's. Sync runs only when a test or a queued record asks for it.
  */
-export async function createTestPhone({
-  url,
-  backend = createHttpBackend(url),
-  clock = createManualClock(),
-}) {
+export async function createTestPhone({ url, backend, clock = createManualClock() }) {
   const hardware = createHardware(new Database());
   let currentLaunch = null;
 
-  async function launchApp() {
-    const launch = { isKilled: false };
-    currentLaunch = launch;
-    const device = createTestDevice(hardware, async () => {
-      // Like the native module, each statement yields to the event loop.
-      await setImmediate();
-      if (launch.isKilled) await waitForever();
-    });
-    phone.app = await createServices({ device, clock, backend: guardBackend(backend, hardware, launch) });
-    await selectCurrentUser();
+  /** A background launch mounts no screen, so it opens no user's services. */
+  async function launchApp({ isBackground = false } = {}) {
+    currentLaunch = createTestLaunch(hardware, backend ?? createHttpBackend(url), (step) =>
+      phone.beforeStep?.(step),
+    );
+    phone.app = await createServices({ device: currentLaunch.device, backend: currentLaunch.backend, clock });
+    phone.services = phone.app;
+    if (!isBackground) await selectCurrentUser();
   }
 
   async function selectCurrentUser() {
@@ -55,7 +33,7 @@ export async function createTestPhone({
     phone.services = { ...phone.app, ...(userId && (await phone.app.openUserServices(userId))) };
   }
 
-  /** Stops the app between two statements. SQLite discards the open transaction, as after a real kill. */
+  /** Stops the app between two steps. SQLite discards the open transaction, as after a real kill. */
   function killApp() {
     currentLaunch.isKilled = true;
     clock.clearAllTimers();
@@ -68,6 +46,9 @@ export async function createTestPhone({
   const phone = {
     hardware,
     clock,
+    /** Called with each SQL statement, and the name of each request or device call, before it runs. */
+    beforeStep: null,
+    killApp,
     queryRows: (statement, params) => selectRows(hardware.sqlite, statement, params),
     listItems: () => phone.queryRows('SELECT kind, state, attempts FROM sync_items ORDER BY id'),
     listStops: () => phone.services.checkStore.getState().stops,
@@ -76,10 +57,12 @@ export async function createTestPhone({
       await phone.app.session.signIn({ email, password: TEST_PASSWORD });
       await selectCurrentUser();
     },
-    async relaunchApp() {
+    async relaunchApp(options) {
       killApp();
-      await launchApp();
+      await launchApp(options);
     },
+    setForeground: (isForeground) =>
+      Promise.all([...hardware.appStateListeners].map((listener) => listener(isForeground))),
     /** Changes the network state. With sync triggers started, a reconnect also syncs. */
     async setOnline(isOnline) {
       hardware.isOnline = isOnline;
