@@ -5,6 +5,8 @@ import { listJsaListings } from '../storage/catalogue.js';
 
 const COMBINING_MARKS = /[\u0300-\u036f]/g;
 const MIN_FUZZY_TERM_LENGTH = 4;
+// Two swapped letters are two edits.
+const MAX_EDIT_DISTANCE = 2;
 
 export function normalizeTerm(term) {
   return term.normalize('NFD').replace(COMBINING_MARKS, '').toLowerCase();
@@ -17,7 +19,7 @@ function splitTerms(text) {
 
 // Numbers must match exactly: tank 1204 is not tank 1205.
 function getFuzziness(term) {
-  return term.length >= MIN_FUZZY_TERM_LENGTH && !/\d/.test(term) ? 0.25 : false;
+  return term.length >= MIN_FUZZY_TERM_LENGTH && !/\d/.test(term) ? MAX_EDIT_DISTANCE : false;
 }
 
 function buildIndex(listings) {
@@ -27,13 +29,18 @@ function buildIndex(listings) {
     processTerm: normalizeTerm,
     searchOptions: {
       prefix: true,
-      fuzzy: getFuzziness,
       combineWith: 'AND',
       boost: { title: 3, activity: 2 },
     },
   });
   index.addAll(listings);
   return index;
+}
+
+// Near matches are offered only when nothing matches exactly, so that they never crowd out a right answer.
+function findHits(index, text) {
+  const exactHits = index.search(text);
+  return exactHits.length > 0 ? exactHits : index.search(text, { fuzzy: getFuzziness });
 }
 
 function findMatchedAssetName(listing, match) {
@@ -67,7 +74,7 @@ export function createSearch({ userId, database }) {
 
 /** Lists `{ id, listing, getMatchedAssetName }`, best match first. A blank `text` lists everything by title. */
 export function searchCorpus({ listings, listingsById, index }, { text, siteId }) {
-  const hits = isBlank(text) ? listings.map(({ id }) => ({ id, match: {} })) : index.search(text);
+  const hits = isBlank(text) ? listings.map(({ id }) => ({ id, match: {} })) : findHits(index, text);
   return hits
     .map(({ id, match }) => {
       const listing = listingsById.get(id);

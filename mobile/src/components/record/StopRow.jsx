@@ -14,11 +14,8 @@ export function StopRow({ stop, isTeamList }) {
       tone={STOP_STATUS_TONES[stop.status]}
       isEmphasized={stop.status === 'open'}
       title={`Stop: ${describeStopCause(stop).title}`}
-      detail={joinDetails(
-        isTeamList && stop.userName,
-        formatDateTime(stop.raisedAt),
-        describeRecordSubject(stop),
-      )}
+      detail={joinDetails(formatDateTime(stop.raisedAt), isTeamList && stop.userName)}
+      secondDetail={describeRecordSubject(stop)}
       onPress={() => navigation.navigate('StopDetail', { stopId: stop.id })}
     >
       <Row gap={6} isWrapping>
