@@ -1,4 +1,5 @@
 import { listControls } from '@midrail/rules';
+import { BRIEFING_QUESTION_TEXT } from '@midrail/rules/src/jsaDefaults.js';
 import { findUser } from '@midrail/server/src/queries/users.js';
 import { createAsset } from '@midrail/server/src/services/assets.js';
 import { setControlOwner } from '@midrail/server/src/services/jsas.js';
@@ -11,7 +12,7 @@ import { buildChoice } from './jsaBuilder.js';
 import { ASSETS, JSAS, ORGANISATION_NAME, PEOPLE, SITES } from './organisation.js';
 import { publishOutline } from './publishOutline.js';
 
-const BRIEFING_QUESTION = buildChoice('Has everyone on the crew read and understood every step?', {
+const BRIEFING_QUESTION = buildChoice(BRIEFING_QUESTION_TEXT, {
   stopsWork: true,
 });
 

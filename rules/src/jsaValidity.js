@@ -65,6 +65,17 @@ function findCountProblems(count, maxCount, noun, path) {
   return reportIf(count > maxCount, path, `A JSA can have up to ${formatCount(maxCount, noun)}.`);
 }
 
+/** Lists a `{ path, message }` for each size limit that `jsa` exceeds. */
+export function findSizeProblems(jsa) {
+  const hazardCount = jsa.steps.flatMap((step) => step.hazards).length;
+  return [
+    ...findCountProblems(jsa.steps.length, LIMITS.stepsPerJsa, 'step', ['steps']),
+    ...findCountProblems(hazardCount, LIMITS.controlsPerJsa, 'hazard', ['steps']),
+    ...findCountProblems(listControls(jsa).length, LIMITS.controlsPerJsa, 'control', ['steps']),
+    ...findCountProblems(jsa.questions.length, LIMITS.questionsPerJsa, 'question', ['questions']),
+  ];
+}
+
 /** Lists every `{ path, message }` that prevents publishing `jsa`. */
 export function findJsaProblems(jsa) {
   const controlIds = new Set(listControls(jsa).map(({ control }) => control.id));
@@ -74,9 +85,7 @@ export function findJsaProblems(jsa) {
     ...reportIf(isBlank(jsa.activity), ['activity'], 'Name the activity.'),
     ...reportIf(jsa.steps.length === 0, ['steps'], 'Add at least one step.'),
     ...reportIf(jsa.questions.length === 0, ['questions'], 'Add at least one question.'),
-    ...findCountProblems(jsa.steps.length, LIMITS.stepsPerJsa, 'step', ['steps']),
-    ...findCountProblems(controlIds.size, LIMITS.controlsPerJsa, 'control', ['steps']),
-    ...findCountProblems(jsa.questions.length, LIMITS.questionsPerJsa, 'question', ['questions']),
+    ...findSizeProblems(jsa),
     ...jsa.steps.flatMap((step, index) => findStepProblems(step, ['steps', index], verifiedControlIds)),
     ...jsa.questions.flatMap((question, index) =>
       findQuestionProblems(question, ['questions', index], controlIds),

@@ -1,7 +1,8 @@
 import { z } from 'zod';
+import { findSizeProblems } from '../jsaValidity.js';
 import { QUESTION_TYPE_LABELS, SEVERITY_LABELS } from '../labels.js';
 import { LIMITS } from '../limits.js';
-import { createTextSchema, idSchema, makeNullable, textSchema } from './fields.js';
+import { createTextSchema, hasUniqueValues, idSchema, makeNullable, textSchema } from './fields.js';
 
 const nameSchema = createTextSchema(LIMITS.nameLength);
 
@@ -28,10 +29,27 @@ const questionSchema = z.object({
   unit: makeNullable(nameSchema),
 });
 
+function listItemIds({ steps, questions }) {
+  const hazards = steps.flatMap((step) => step.hazards);
+  const controls = hazards.flatMap((hazard) => hazard.controls);
+  return [...steps, ...hazards, ...controls, ...questions].map((item) => item.id);
+}
+
 /** The shape of an editable draft. `findJsaProblems` decides whether it can be published. */
-export const jsaDraftSchema = z.object({
-  title: nameSchema,
-  activity: nameSchema,
-  steps: z.array(stepSchema),
-  questions: z.array(questionSchema),
-});
+export const jsaDraftSchema = z
+  .object({
+    title: nameSchema,
+    activity: nameSchema,
+    steps: z.array(stepSchema),
+    questions: z.array(questionSchema),
+  })
+  .refine(
+    (draft) => hasUniqueValues(listItemIds(draft)),
+    'Every step, hazard, control and question needs its own id.',
+  )
+  .superRefine((draft, context) => {
+    for (const problem of findSizeProblems(draft)) context.addIssue({ code: 'custom', ...problem });
+  });
+
+export const draftRevisionSchema = z.object({ draftRevision: z.int32() });
+export const draftUpdateSchema = draftRevisionSchema.extend({ draft: jsaDraftSchema });

@@ -1,4 +1,4 @@
-import { queryRow } from '../database/rows.js';
+import { queryRow, queryRows } from '../database/rows.js';
 
 export async function insertJsaVersion(db, jsaVersion) {
   const { jsaId, version, title, activity, steps, questions, publishedAt, publishedBy } = jsaVersion;
@@ -34,4 +34,21 @@ export async function replacePublishedControls(db, jsaId, controls) {
      SELECT $1, * FROM json_to_recordset($2) AS input (id uuid, description text, critical boolean)`,
     [jsaId, JSON.stringify(controls)],
   );
+}
+
+export function listJsaVersions(db, jsaId) {
+  return queryRows(
+    db,
+    `SELECT v.version, v.published_at, users.display_name AS published_by_name
+     FROM jsa_versions v JOIN users ON users.id = v.published_by WHERE v.jsa_id = $1 ORDER BY v.version DESC`,
+    [jsaId],
+  );
+}
+
+export async function isControlPublished(db, jsaId, controlId) {
+  const { rowCount } = await db.query(
+    'SELECT FROM published_controls WHERE jsa_id = $1 AND control_id = $2',
+    [jsaId, controlId],
+  );
+  return rowCount > 0;
 }

@@ -8,19 +8,27 @@ export function insertJsa(db, { orgId, siteId, draft }, stamp) {
   );
 }
 
-export function findJsaForUpdate(client, orgId, jsaId) {
-  return queryRow(client, 'SELECT * FROM jsas WHERE org_id = $1 AND id = $2 FOR NO KEY UPDATE', [
-    orgId,
-    jsaId,
-  ]);
-}
-
-export function updateJsaDraft(db, { orgId, jsaId, draft, draftRevision }) {
+/** `controlOwners` maps control id to user id. */
+export function findJsa(db, orgId, jsaId) {
   return queryRow(
     db,
-    `UPDATE jsas SET draft = $3, draft_revision = draft_revision + 1
-     WHERE org_id = $1 AND id = $2 AND draft_revision = $4 RETURNING *`,
-    [orgId, jsaId, draft, draftRevision],
+    `SELECT *, (SELECT coalesce(json_object_agg(control_id, owner_user_id), '{}') FROM control_owners
+                WHERE jsa_id = jsas.id) AS control_owners
+     FROM jsas WHERE org_id = $1 AND id = $2`,
+    [orgId, jsaId],
+  );
+}
+
+export async function lockJsa(client, orgId, jsaId) {
+  await client.query('SELECT FROM jsas WHERE org_id = $1 AND id = $2 FOR NO KEY UPDATE', [orgId, jsaId]);
+}
+
+/** A null `draft` discards the unpublished changes. */
+export function updateJsaDraft(db, jsaId, draft) {
+  return queryRow(
+    db,
+    'UPDATE jsas SET draft = $2, draft_revision = draft_revision + 1 WHERE id = $1 RETURNING *',
+    [jsaId, draft],
   );
 }
 
@@ -37,16 +45,16 @@ export function markJsaPublished(db, jsaId, version) {
   );
 }
 
-export function markJsaRetired(db, jsaId) {
-  return queryRow(db, `UPDATE jsas SET status = 'retired' WHERE id = $1 RETURNING *`, [jsaId]);
+export function updateJsaStatus(db, jsaId, status) {
+  return queryRow(db, 'UPDATE jsas SET status = $2 WHERE id = $1 RETURNING *', [jsaId, status]);
 }
 
-export async function replaceJsaAssets(db, jsa, assetIds) {
-  await db.query('DELETE FROM jsa_assets WHERE jsa_id = $1', [jsa.id]);
-  await db.query(
-    'INSERT INTO jsa_assets (jsa_id, asset_id) SELECT $1, id FROM assets WHERE site_id = $2 AND id = ANY ($3)',
-    [jsa.id, jsa.siteId, assetIds],
-  );
+export async function replaceJsaAssets(db, jsaId, assetIds) {
+  await db.query('DELETE FROM jsa_assets WHERE jsa_id = $1', [jsaId]);
+  await db.query('INSERT INTO jsa_assets (jsa_id, asset_id) SELECT $1, unnest($2::uuid[])', [
+    jsaId,
+    assetIds,
+  ]);
 }
 
 export async function upsertControlOwner(db, { jsaId, controlId, ownerUserId }) {
@@ -55,4 +63,8 @@ export async function upsertControlOwner(db, { jsaId, controlId, ownerUserId }) 
      ON CONFLICT (jsa_id, control_id) DO UPDATE SET owner_user_id = $3`,
     [jsaId, controlId, ownerUserId],
   );
+}
+
+export async function deleteControlOwner(db, { jsaId, controlId }) {
+  await db.query('DELETE FROM control_owners WHERE jsa_id = $1 AND control_id = $2', [jsaId, controlId]);
 }

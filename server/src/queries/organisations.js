@@ -20,3 +20,11 @@ export async function advanceCatalogueStamp(client, orgId, now) {
   );
   return updatedAt;
 }
+
+export function findOrganisation(db, orgId) {
+  return queryRow(db, 'SELECT id, name FROM organisations WHERE id = $1', [orgId]);
+}
+
+export function findOrganisationByName(db, name) {
+  return queryRow(db, 'SELECT id, name FROM organisations WHERE lower(name) = lower($1)', [name]);
+}

@@ -3,7 +3,7 @@ import { queryRow, queryRows } from '../database/rows.js';
 import { CHECK_COLUMNS } from './checks.js';
 import { queryStops } from './stops.js';
 
-const matchColumn = (column) => (value, bind) => `r.${column} = ${bind(value)}`;
+export const matchColumn = (column) => (value, bind) => `r.${column} = ${bind(value)}`;
 
 // Each condition reads the record view under the alias "r".
 const RECORD_CONDITIONS = {
@@ -11,23 +11,23 @@ const RECORD_CONDITIONS = {
   userId: matchColumn('user_id'),
   siteIds: (siteIds, bind) => `r.site_id = ANY (${bind(siteIds)})`,
   receivedFrom: (time, bind) => `r.received_at >= ${bind(time)}`,
-  cursor: ({ receivedAt, id }, bind) => `(r.received_at, r.id) < (${bind(receivedAt)}, ${bind(id)})`,
+  cursor: ({ time, id }, bind) => `(r.received_at, r.id) < (${bind(time)}, ${bind(id)})`,
 };
 
-const CHECK_CONDITIONS = {
-  ...RECORD_CONDITIONS,
-  // The view's result is a CASE expression, which no index serves.
-  result: (result, bind) =>
-    result === 'stopped'
-      ? '(r.id, r.user_id) IN (SELECT check_id, user_id FROM stop_events)'
-      : `r.answers_result = ${bind(result)} AND r.result <> 'stopped'`,
-};
+export const HAS_STOP = 'EXISTS (SELECT FROM stop_events WHERE check_id = r.id AND user_id = r.user_id)';
+export const IS_RESOLVED = 'EXISTS (SELECT FROM stop_resolutions WHERE stop_id = r.id)';
+
+// The view's result is a CASE expression, which no index serves.
+export function matchResult(result, bind) {
+  return result === 'stopped' ? HAS_STOP : `r.answers_result = ${bind(result)} AND NOT ${HAS_STOP}`;
+}
+
+const CHECK_CONDITIONS = { ...RECORD_CONDITIONS, result: matchResult };
 
 const STOP_CONDITIONS = {
   ...RECORD_CONDITIONS,
   ids: (ids, bind) => `r.id = ANY (${bind(ids)})`,
-  isResolved: (isResolved) =>
-    `${isResolved ? '' : 'NOT'} EXISTS (SELECT FROM stop_resolutions WHERE stop_id = r.id)`,
+  isResolved: (isResolved) => (isResolved ? IS_RESOLVED : `NOT ${IS_RESOLVED}`),
 };
 
 const NEWEST_FIRST = 'ORDER BY r.received_at DESC, r.id DESC';

@@ -1,4 +1,4 @@
-import { queryRow } from '../database/rows.js';
+import { queryRow, queryRows } from '../database/rows.js';
 
 export function insertSchedule(db, { orgId, jsaId, controlId, ownerUserId, recurrence, firstDueDate }) {
   return queryRow(
@@ -7,4 +7,20 @@ export function insertSchedule(db, { orgId, jsaId, controlId, ownerUserId, recur
      VALUES ($1, $2, $3, $4, $5, $6, $6) RETURNING id`,
     [orgId, jsaId, controlId, ownerUserId, recurrence, firstDueDate],
   );
+}
+
+export function listRunningSchedules(db, orgId) {
+  return queryRows(
+    db,
+    'SELECT * FROM schedule_records WHERE org_id = $1 AND NOT ended ORDER BY next_due_date, id',
+    [orgId],
+  );
+}
+
+export async function updateScheduleOwner(db, scheduleId, ownerUserId) {
+  await db.query('UPDATE schedules SET owner_user_id = $2 WHERE id = $1', [scheduleId, ownerUserId]);
+}
+
+export async function markScheduleEnded(db, scheduleId) {
+  await db.query('UPDATE schedules SET ended = true WHERE id = $1', [scheduleId]);
 }

@@ -13,3 +13,19 @@ export function listSitesByIds(db, siteIds) {
     siteIds,
   ]);
 }
+
+export function findSite(db, orgId, siteId) {
+  return queryRow(db, 'SELECT * FROM sites WHERE org_id = $1 AND id = $2', [orgId, siteId]);
+}
+
+export function listOrganisationSites(db, orgId) {
+  return queryRows(db, 'SELECT * FROM sites WHERE org_id = $1 ORDER BY lower(name)', [orgId]);
+}
+
+export function updateSiteRow(db, siteId, { name, timeZone }) {
+  return queryRow(db, 'UPDATE sites SET name = $2, time_zone = $3 WHERE id = $1 RETURNING *', [
+    siteId,
+    name,
+    timeZone,
+  ]);
+}

@@ -1,4 +1,5 @@
 import { queryRow, queryRows } from '../database/rows.js';
+import { deletePasswordLink } from './passwordLinks.js';
 
 export function findActiveCredentials(db, email) {
   return queryRow(db, 'SELECT id, password_hash FROM users WHERE email = $1 AND active', [email]);
@@ -42,8 +43,10 @@ export async function hasEverHadSite(db, userId, siteId) {
   return rowCount > 0;
 }
 
+/** Also cancels the user's password link, which could otherwise replace the new password. */
 export async function updatePasswordHash(db, userId, passwordHash) {
   await db.query('UPDATE users SET password_hash = $2 WHERE id = $1', [userId, passwordHash]);
+  await deletePasswordLink(db, userId);
 }
 
 /** Lists everyone who has, or has had, one of `siteIds`. */
@@ -53,5 +56,27 @@ export function listSitePeople(db, siteIds) {
     `SELECT id, display_name FROM users
      WHERE id IN (SELECT user_id FROM site_grants WHERE site_id = ANY ($1)) ORDER BY display_name`,
     [siteIds],
+  );
+}
+
+export function findUserByEmail(db, email) {
+  return queryRow(db, 'SELECT * FROM user_profiles WHERE email = $1', [email]);
+}
+
+export function listOrganisationUsers(db, orgId) {
+  return queryRows(
+    db,
+    `SELECT profile.*, users.password_hash IS NOT NULL AS has_password
+     FROM user_profiles profile JOIN users USING (id)
+     WHERE profile.org_id = $1 ORDER BY lower(profile.display_name), id`,
+    [orgId],
+  );
+}
+
+export async function updateUserRow(db, { id, email, displayName, role, employment, isAdmin, active }) {
+  await db.query(
+    `UPDATE users SET email = $2, display_name = $3, role = $4, employment = $5, is_admin = $6, active = $7
+     WHERE id = $1`,
+    [id, email, displayName, role, employment, isAdmin, active],
   );
 }

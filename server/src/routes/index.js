@@ -1,7 +1,9 @@
 import { Router } from 'express';
+import { createAdminRoutes } from './admin/index.js';
 import { createAlertRoutes } from './alerts.js';
 import { createAuthRoutes } from './auth.js';
 import { createCheckRoutes } from './checks.js';
+import { createConsoleRoutes } from './console.js';
 import { createHealthRoutes } from './health.js';
 import { createPhotoRoutes } from './photos.js';
 import { createStopEventRoutes } from './stopEvents.js';
@@ -17,6 +19,8 @@ const ROUTE_FACTORIES = [
   createTeamReviewRoutes,
   createAuthRoutes,
   createHealthRoutes,
+  createAdminRoutes,
+  createConsoleRoutes,
 ];
 
 export function createRoutes(context) {
