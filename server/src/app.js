@@ -11,6 +11,11 @@ import { createRoutes } from './routes/index.js';
 
 const PREFLIGHT_CACHE_SECONDS = 7200;
 
+// A 201 only echoes an upload that itself came uncompressed, so it is not worth a zlib stream.
+function shouldCompress(request, response) {
+  return response.statusCode !== 201 && compression.filter(request, response);
+}
+
 /** Builds the Express app from a `context` made by `createContext`. */
 export function createApp(context) {
   const app = express();
@@ -26,7 +31,7 @@ export function createApp(context) {
   );
   // Any origin is safe here: requests are authenticated by a bearer header, never by a cookie.
   app.use(cors({ maxAge: PREFLIGHT_CACHE_SECONDS, exposedHeaders: ['Retry-After'] }));
-  app.use(compression());
+  app.use(compression({ filter: shouldCompress }));
   app.use(express.json({ limit: LIMITS.jsonBodyBytes }));
   app.use(createRoutes(context));
   app.use(() => {

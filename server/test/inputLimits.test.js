@@ -6,9 +6,10 @@ import { publishOutline } from '../../dev/sample/publishOutline.js';
 import { buildCheck, buildStop } from '../../dev/sample/recordBuilder.js';
 import { setUpServerFixture } from '../../dev/testing/serverFixture.js';
 import { QUESTION_INDEXES, TEST_OUTLINE } from '../../dev/testing/testJsa.js';
+import { createTestOrganisation } from '../../dev/testing/testOrganisation.js';
 import { buildResumption, createCheck, createStop, getJson, patchStop } from './support/records.js';
 
-const { context, org } = await setUpServerFixture();
+const { server, context, org } = await setUpServerFixture();
 const postCheck = (check) => org.api.worker.post('/checks').send(check);
 
 for (const [description, text, expectedText = text] of [
@@ -108,6 +109,16 @@ test('a million answers are refused for their count alone', async () => {
     [['answers']],
   );
 });
+
+for (const [path, buildRecord] of Object.entries({ '/checks': buildCheck, '/stop-events': buildStop })) {
+  test(`POST ${path} with another organisation's asset gets 422`, async () => {
+    const { asset } = await createTestOrganisation(server);
+    await org.api.worker
+      .post(path)
+      .send(buildRecord(org.jsa, { assetId: asset.id }))
+      .expect(422, /asset does not exist/);
+  });
+}
 
 test('malformed JSON gets 400', async () => {
   await org.api.worker.post('/checks').type('json').send('{"id":').expect(400);

@@ -5,12 +5,15 @@ import { describeLengthLimit, isBlank, isTooLong, sanitizeText } from '../text.j
 // PostgreSQL returns uuids in lower case, and ids are compared as strings.
 export const idSchema = z.guid().toLowerCase();
 
+const UTC_MILLISECONDS = /\.\d{3}Z$/;
 const STORABLE_YEAR = /^(?!0000)\d{4}-/;
 
 // Converted to UTC, because PostgreSQL rejects some offsets and fractions that ISO 8601 allows.
 export const timestampSchema = z.iso
   .datetime({ offset: true, abort: true })
-  .overwrite((timestamp) => new Date(timestamp).toISOString())
+  .overwrite((timestamp) =>
+    UTC_MILLISECONDS.test(timestamp) ? timestamp : new Date(timestamp).toISOString(),
+  )
   .regex(STORABLE_YEAR, 'Year must be from 0001 to 9999');
 
 export function createTextSchema(maxLength = LIMITS.textLength) {

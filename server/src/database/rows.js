@@ -1,5 +1,11 @@
+const keysByColumnName = new Map();
+
 function convertToCamelCase(columnName) {
-  return columnName.replace(/_(.)/g, (_match, letter) => letter.toUpperCase());
+  if (!keysByColumnName.has(columnName)) {
+    const key = columnName.replace(/_(.)/g, (_match, letter) => letter.toUpperCase());
+    keysByColumnName.set(columnName, key);
+  }
+  return keysByColumnName.get(columnName);
 }
 
 /** Runs `query` (SQL text or a pg query config) on a pool or client, and returns rows with camelCase keys. */

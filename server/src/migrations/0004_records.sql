@@ -5,6 +5,8 @@ CREATE FUNCTION get_work_time(device_time timestamptz, received_at timestamptz, 
 RETURNS timestamptz LANGUAGE sql IMMUTABLE
 AS 'SELECT CASE WHEN clock_flagged THEN received_at ELSE least(device_time, received_at) END';
 
+ALTER TABLE assets ADD UNIQUE (id, org_id);
+
 CREATE TABLE checks (
   id uuid PRIMARY KEY,
   org_id uuid NOT NULL,
@@ -12,7 +14,7 @@ CREATE TABLE checks (
   user_id uuid NOT NULL,
   jsa_id uuid NOT NULL,
   jsa_version integer NOT NULL,
-  asset_id uuid REFERENCES assets,
+  asset_id uuid,
   schedule_id uuid REFERENCES schedules,
   schedule_due_at timestamptz,
   -- { answeredIndex, nextIndex }. Indexes, unlike timestamps, survive a change of the site's time zone.
@@ -32,6 +34,7 @@ CREATE TABLE checks (
   follows_stop_ids uuid[] NOT NULL,
   lost_photo_ids uuid[] NOT NULL,
   CHECK ((lat IS NULL) = (lng IS NULL)),
+  CONSTRAINT asset_in_organisation FOREIGN KEY (asset_id, org_id) REFERENCES assets (id, org_id),
   FOREIGN KEY (user_id, site_id) REFERENCES site_grants,
   FOREIGN KEY (jsa_id, jsa_version) REFERENCES jsa_versions
 );
@@ -81,7 +84,7 @@ CREATE TABLE stop_events (
   check_id uuid NOT NULL,
   jsa_id uuid NOT NULL,
   jsa_version integer NOT NULL,
-  asset_id uuid REFERENCES assets,
+  asset_id uuid,
   question_id uuid,
   control_id uuid,
   -- Copied from the frozen version, so that lists of stops do not parse whole JSAs.
@@ -91,6 +94,7 @@ CREATE TABLE stop_events (
   raised_at timestamptz NOT NULL,
   received_at timestamptz(3) NOT NULL,
   clock_flagged boolean NOT NULL,
+  CONSTRAINT asset_in_organisation FOREIGN KEY (asset_id, org_id) REFERENCES assets (id, org_id),
   FOREIGN KEY (user_id, site_id) REFERENCES site_grants,
   FOREIGN KEY (jsa_id, jsa_version) REFERENCES jsa_versions
 );

@@ -23,7 +23,7 @@ const INSERT_CHECK = `
   INSERT INTO answers (check_id, id, question_id, question_index, control_id, value, outcome, comment,
     photo_ids, answered_at, changes)
   SELECT new_check.id, input.*
-  FROM new_check, json_to_recordset($2) AS input (id uuid, "questionId" uuid, "questionIndex" int,
+  FROM new_check, json_to_recordset($2) AS input (id uuid, "questionId" uuid, index int,
     "controlId" uuid, value text, outcome text, comment text, "photoIds" uuid[], "answeredAt" timestamptz,
     changes jsonb)`;
 

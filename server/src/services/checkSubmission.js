@@ -4,7 +4,7 @@ import { ConflictError, ValidationError } from '../errors.js';
 import { findCheck, insertCheck, listAnswers } from '../queries/checks.js';
 import { createFieldError } from '../validation.js';
 import { alertCriticalFailure } from './alerts.js';
-import { hasImplausibleTime, verifyRecordOrigin } from './recordOrigin.js';
+import { hasImplausibleTime, rethrowInsertError, verifyRecordOrigin } from './recordOrigin.js';
 import { resolveScheduleFields, updateScheduleProgress } from './scheduleProgress.js';
 
 function assertAnswersComplete(entries, answers) {
@@ -27,52 +27,61 @@ function assertAnswersComplete(entries, answers) {
   }
 }
 
-/** Validates and inserts the check. Returns false when its id is already stored. */
-async function storeCheck(context, user, { answers, ...check }) {
-  const jsa = await verifyRecordOrigin(context, user, check);
-  const { result, counts, entries } = summarizeCheck({ jsa, answers, hasStop: false });
-  assertAnswersComplete(entries, answers);
+// The fields are listed, because spreading each answer and then adding to it is several times slower in V8.
+function buildAnswerRow({ answer, question, index, outcome }) {
+  const { id, questionId, value, comment, photoIds, answeredAt, changes } = answer;
+  const { controlId } = question;
+  return { id, questionId, value, comment, photoIds, answeredAt, changes, index, controlId, outcome };
+}
 
-  const receivedAt = context.clock.now();
+function buildCheckRow({ user, input: { answers, ...check }, jsa, summary, receivedAt }) {
   const deviceTimes = [check.startedAt, check.submittedAt, ...answers.map((answer) => answer.answeredAt)];
-  const checkRow = {
+  return {
     ...check,
     orgId: user.orgId,
     userId: user.id,
     receivedAt,
     clockFlagged: hasImplausibleTime(deviceTimes, jsa, receivedAt),
-    answersResult: result,
-    counts,
-    ...classifyControls(entries),
+    answersResult: summary.result,
+    counts: summary.counts,
+    ...classifyControls(summary.entries),
   };
-  const answerRows = entries.map(({ answer, question, index, outcome }) => ({
-    ...answer,
-    questionIndex: index,
-    controlId: question.controlId,
-    outcome,
-  }));
+}
+
+/** Inserts a valid check with its side effects. Returns false when its id is already stored. */
+function storeCheck(context, checkRow, entries) {
+  const answerRows = entries.map(buildAnswerRow);
   const failedCriticalControls = entries
     .filter(({ control, outcome }) => control?.critical && outcome === 'fail')
     .map((entry) => entry.control);
 
   // Most checks have no side effect, and one statement needs no transaction.
-  if (!check.scheduleId && failedCriticalControls.length === 0) {
+  if (!checkRow.scheduleId && failedCriticalControls.length === 0) {
     return insertCheck(context.pool, { ...checkRow, scheduleDueAt: null }, answerRows);
   }
   return runTransaction(context.pool, async (client) => {
     const scheduleFields = await resolveScheduleFields(client, checkRow);
     if (!(await insertCheck(client, { ...checkRow, ...scheduleFields }, answerRows))) return false;
     if (scheduleFields.scheduleId) await updateScheduleProgress(client, scheduleFields.scheduleId);
-    await alertCriticalFailure(context, client, check.id, failedCriticalControls);
+    await alertCriticalFailure(context, client, checkRow.id, failedCriticalControls);
     return true;
   });
 }
 
 /** Stores a parsed check once. Returns `{ check, isNew }`, where `check` is the stored record. */
 export async function submitCheck(context, user, input) {
-  const isNew = await storeCheck(context, user, input);
+  const jsa = await verifyRecordOrigin(context, user, input);
+  const summary = summarizeCheck({ jsa, answers: input.answers, hasStop: false });
+  assertAnswersComplete(summary.entries, input.answers);
+
+  const checkRow = buildCheckRow({ user, input, jsa, summary, receivedAt: context.clock.now() });
+  const isNew = await storeCheck(context, checkRow, summary.entries).catch(rethrowInsertError);
   // A separate statement: the loser of a concurrent insert cannot see the winner's row in its own.
   const check = await findCheck(context.pool, input.id);
   if (check.userId !== user.id) throw new ConflictError();
-  return { check: { ...check, answers: await listAnswers(context.pool, check.id) }, isNew };
+  // The schema has put each answer in its stored form, so new answers need not be read back.
+  check.answers = isNew
+    ? summary.entries.map(({ answer }) => ({ checkId: check.id, ...answer }))
+    : await listAnswers(context.pool, check.id);
+  return { check, isNew };
 }

@@ -10,7 +10,7 @@ import {
 } from '../queries/stops.js';
 import { createFieldError } from '../validation.js';
 import { alertStop } from './alerts.js';
-import { hasImplausibleTime, verifyRecordOrigin } from './recordOrigin.js';
+import { hasImplausibleTime, rethrowInsertError, verifyRecordOrigin } from './recordOrigin.js';
 
 function getStopCause(jsa, questionId) {
   if (!questionId) return { question: null, controlId: null, controlDescription: null };
@@ -47,7 +47,7 @@ export async function submitStop(context, user, input) {
   };
 
   return runTransaction(context.pool, async (client) => {
-    const isNew = await insertStop(client, stopRow);
+    const isNew = await insertStop(client, stopRow).catch(rethrowInsertError);
     await lockStop(client, input.id);
     const storedStop = await findStop(client, input.id);
     if (storedStop.userId !== user.id) throw new ConflictError();
