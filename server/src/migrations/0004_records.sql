@@ -152,6 +152,12 @@ LEFT JOIN sites ON sites.id = c.site_id
 LEFT JOIN assets ON assets.id = c.asset_id
 LEFT JOIN users ON users.id = c.user_id;
 
+-- VOLATILE gives this its own snapshot, which holds the check that the calling statement has just inserted.
+CREATE FUNCTION read_new_check_record(check_id uuid) RETURNS SETOF check_records LANGUAGE plpgsql VOLATILE AS $$
+BEGIN
+  RETURN QUERY SELECT * FROM check_records WHERE id = check_id;
+END $$;
+
 CREATE VIEW stop_records AS
 SELECT s.id, s.org_id, s.site_id, s.user_id, s.check_id, s.jsa_id, s.jsa_version, s.asset_id,
   s.question_id, s.control_id, s.question, s.control_description, s.value, s.raised_at, s.received_at,

@@ -6,7 +6,8 @@ export const CHECK_COLUMNS = `
   started_at, submitted_at, received_at, received_at AS updated_at, clock_flagged, lat, lng, location_missing,
   result, counts, follows_stop_ids, lost_photo_ids, jsa_title, site_name, asset_name, user_name`;
 
-const INSERT_CHECK = `
+/** Inserts the check in $1 and, if it is new, the answers in $2. A statement continues with a SELECT. */
+export const WITH_NEW_CHECK = `
   WITH new_check AS (
     INSERT INTO checks (id, org_id, site_id, user_id, jsa_id, jsa_version, asset_id, schedule_id, schedule_due_at,
       started_at, submitted_at, received_at, clock_flagged, lat, lng, answers_result, counts,
@@ -19,19 +20,22 @@ const INSERT_CHECK = `
       "scheduleCompletion" jsonb, "verifiedControlIds" uuid[], "failedControlIds" uuid[],
       "skippedControlIds" uuid[])
     ON CONFLICT (id) DO NOTHING RETURNING id
-  )
-  INSERT INTO answers (check_id, id, question_id, question_index, control_id, value, outcome, comment,
-    photo_ids, answered_at, changes)
-  SELECT new_check.id, input.*
-  FROM new_check, json_to_recordset($2) AS input (id uuid, "questionId" uuid, index int,
-    "controlId" uuid, value text, outcome text, comment text, "photoIds" uuid[], "answeredAt" timestamptz,
-    changes jsonb)`;
+  ), new_answers AS (
+    INSERT INTO answers (check_id, id, question_id, question_index, control_id, value, outcome, comment,
+      photo_ids, answered_at, changes)
+    SELECT new_check.id, input.*
+    FROM new_check, json_to_recordset($2) AS input (id uuid, "questionId" uuid, index int,
+      "controlId" uuid, value text, outcome text, comment text, "photoIds" uuid[], "answeredAt" timestamptz,
+      changes jsonb)
+  )`;
 
-/** Inserts a check and its answers in one statement. Returns false when the id already exists. */
-export async function insertCheck(db, check, answers) {
+const INSERT_CHECK = `${WITH_NEW_CHECK}
+  SELECT ${CHECK_COLUMNS} FROM read_new_check_record((SELECT id FROM new_check))`;
+
+/** Inserts a check and its answers in one statement. Returns the check, or null when its id already exists. */
+export function insertCheck(db, check, answers) {
   const values = [JSON.stringify(check), JSON.stringify(answers)];
-  const { rowCount } = await db.query({ name: 'insertCheck', text: INSERT_CHECK, values });
-  return rowCount > 0;
+  return queryRow(db, { name: 'insertCheck', text: INSERT_CHECK }, values);
 }
 
 export function findCheck(db, checkId) {

@@ -2,7 +2,6 @@ import { describeRecordSubject, describeStopCause, LIMITS, MINUTE_MS } from '@mi
 import { runTransaction } from '../database/transactions.js';
 import { enqueueAlertEmails } from '../queries/alertEmails.js';
 import { insertAlerts, listAdministrators, listAlertRecipients } from '../queries/alerts.js';
-import { findCheck } from '../queries/checks.js';
 import { listStopsToEscalate } from '../queries/stopReviews.js';
 import { listCheckStops } from '../queries/stops.js';
 
@@ -68,8 +67,7 @@ export function alertResolution(context, client, stop) {
 }
 
 /** Alerts on those of the check's `failedControls` that no stop has already reported. */
-export async function alertCriticalFailure(context, client, checkId, failedControls) {
-  const check = await findCheck(client, checkId);
+export async function alertCriticalFailure(context, client, check, failedControls) {
   const stops = await listCheckStops(client, { ...check, followsStopIds: [] });
   const controls = [...new Set(failedControls)].filter(
     ({ id }) => !stops.some((stop) => stop.controlId === id),
@@ -85,7 +83,7 @@ export async function alertCriticalFailure(context, client, checkId, failedContr
     ),
     record: check,
     kind: 'criticalFailure',
-    checkId,
+    checkId: check.id,
     heading: 'Critical control failed',
     body: `${check.userName} reported this at ${check.siteName} without stopping work: ${descriptions}`,
   });

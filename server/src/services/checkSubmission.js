@@ -48,7 +48,7 @@ function buildCheckRow({ user, input: { answers, ...check }, jsa, summary, recei
   };
 }
 
-/** Inserts a valid check with its side effects. Returns false when its id is already stored. */
+/** Inserts a valid check with its side effects. Returns it, or null when its id is already stored. */
 function storeCheck(context, checkRow, entries) {
   const answerRows = entries.map(buildAnswerRow);
   const failedCriticalControls = entries
@@ -61,11 +61,18 @@ function storeCheck(context, checkRow, entries) {
   }
   return runTransaction(context.pool, async (client) => {
     const scheduleFields = await resolveScheduleFields(client, checkRow);
-    if (!(await insertCheck(client, { ...checkRow, ...scheduleFields }, answerRows))) return false;
+    const check = await insertCheck(client, { ...checkRow, ...scheduleFields }, answerRows);
+    if (!check) return null;
     if (scheduleFields.scheduleId) await updateScheduleProgress(client, scheduleFields.scheduleId);
-    await alertCriticalFailure(context, client, checkRow.id, failedCriticalControls);
-    return true;
+    await alertCriticalFailure(context, client, check, failedCriticalControls);
+    return check;
   });
+}
+
+async function loadRepeatedCheck({ pool }, user, checkId) {
+  const check = await findCheck(pool, checkId);
+  if (check.userId !== user.id) throw new ConflictError();
+  return { ...check, answers: await listAnswers(pool, checkId) };
 }
 
 /** Stores a parsed check once. Returns `{ check, isNew }`, where `check` is the stored record. */
@@ -75,13 +82,10 @@ export async function submitCheck(context, user, input) {
   assertAnswersComplete(summary.entries, input.answers);
 
   const checkRow = buildCheckRow({ user, input, jsa, summary, receivedAt: context.clock.now() });
-  const isNew = await storeCheck(context, checkRow, summary.entries).catch(rethrowInsertError);
-  // A separate statement: the loser of a concurrent insert cannot see the winner's row in its own.
-  const check = await findCheck(context.pool, input.id);
-  if (check.userId !== user.id) throw new ConflictError();
+  const check = await storeCheck(context, checkRow, summary.entries).catch(rethrowInsertError);
+  if (!check) return { check: await loadRepeatedCheck(context, user, input.id), isNew: false };
+
   // The schema has put each answer in its stored form, so new answers need not be read back.
-  check.answers = isNew
-    ? summary.entries.map(({ answer }) => ({ checkId: check.id, ...answer }))
-    : await listAnswers(context.pool, check.id);
-  return { check, isNew };
+  check.answers = summary.entries.map(({ answer }) => ({ checkId: check.id, ...answer }));
+  return { check, isNew: true };
 }
