@@ -16,6 +16,18 @@ test("signing in opens Home, and Find lists the published JSAs of the user's sit
   ]);
 });
 
+test('Find forgives a typo', async ({ phone }) => {
+  await phone.tapButton('Find');
+  await phone.getField('Search JSAs').pressSequentially('convayor');
+  await expect(phone.getButton(/ · /)).toHaveText([/Conveyor isolation/]);
+});
+
+test('Find filters by site', async ({ phone }) => {
+  await phone.tapButton('Find');
+  await phone.getRadio('Harbour Terminal').click();
+  await expect(phone.getButton(/ · /)).toHaveText([/Forklift pre-start/, /Hot work/]);
+});
+
 test('a wrong password is refused and the email stays', async ({ openPhone, pages }) => {
   pages.allowConsoleError(FAILED_REQUEST_LOG);
   const phone = await openPhone();

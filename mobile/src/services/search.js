@@ -1,12 +1,14 @@
 import { isBlank } from '@midrail/rules';
 import MiniSearch from 'minisearch';
 import { getAccount } from '../storage/accounts.js';
-import { listJsaListings } from '../storage/catalogue.js';
+import { getAssetNamesById, listJsaListings } from '../storage/catalogue.js';
+import { memoizeAsync } from './memoizeAsync.js';
 
 const COMBINING_MARKS = /[\u0300-\u036f]/g;
 const MIN_FUZZY_TERM_LENGTH = 4;
 // Two swapped letters are two edits.
 const MAX_EDIT_DISTANCE = 2;
+const INDEX_CHUNK_SIZE = 50;
 
 export function normalizeTerm(term) {
   return term.normalize('NFD').replace(COMBINING_MARKS, '').toLowerCase();
@@ -22,7 +24,7 @@ function getFuzziness(term) {
   return term.length >= MIN_FUZZY_TERM_LENGTH && !/\d/.test(term) ? MAX_EDIT_DISTANCE : false;
 }
 
-function buildIndex(listings) {
+async function buildIndex(documents) {
   const index = new MiniSearch({
     fields: ['title', 'activity', 'assetNames'],
     tokenize: splitTerms,
@@ -33,7 +35,8 @@ function buildIndex(listings) {
       boost: { title: 3, activity: 2 },
     },
   });
-  index.addAll(listings);
+  // In chunks, so that typing and scrolling go on meanwhile.
+  await index.addAllAsync(documents, { chunkSize: INDEX_CHUNK_SIZE });
   return index;
 }
 
@@ -43,43 +46,53 @@ function findHits(index, text) {
   return exactHits.length > 0 ? exactHits : index.search(text, { fuzzy: getFuzziness });
 }
 
-function findMatchedAssetName(listing, match) {
+/** Returns the asset name that explains a hit whose title and activity do not, or null. */
+export function findMatchedAssetName({ assetNames, match = {} }) {
   const assetTerms = Object.keys(match).filter((term) =>
     match[term].every((field) => field === 'assetNames'),
   );
   const countMatches = (name) => assetTerms.filter((term) => normalizeTerm(name).includes(term)).length;
   if (assetTerms.length === 0) return null;
-  return listing.assetNames.reduce((best, name) => (countMatches(name) > countMatches(best) ? name : best));
+  return assetNames.reduce((best, name) => (countMatches(name) > countMatches(best) ? name : best));
 }
 
-/** Full-text search over the cached JSAs. The index is rebuilt when the catalogue stamp changes. */
-export function createSearch({ userId, database }) {
-  let corpus = null;
-
-  async function loadCorpus(sql) {
-    const { pullStamp } = await getAccount(sql, userId);
-    if (corpus?.pullStamp !== pullStamp) {
-      const { compare } = new Intl.Collator();
-      const listings = (await listJsaListings(sql, userId)).sort((left, right) =>
-        compare(left.title, right.title),
-      );
-      const listingsById = new Map(listings.map((listing) => [listing.id, listing]));
-      corpus = { pullStamp, listings, listingsById, index: buildIndex(listings) };
-    }
-    return corpus;
-  }
-
-  return { loadCorpus: () => database.read(loadCorpus) };
+/** Caches the promise of `load()` until the catalogue stamp changes. */
+function cacheUntilPull({ userId, database }, load) {
+  let cached = null;
+  return async () => {
+    const { pullStamp } = await database.read((sql) => getAccount(sql, userId));
+    if (cached?.pullStamp !== pullStamp) cached = { pullStamp, getValue: memoizeAsync(load) };
+    return cached.getValue();
+  };
 }
 
-/** Lists `{ id, listing, getMatchedAssetName }`, best match first. A blank `text` lists everything by title. */
-export function searchCorpus({ listings, listingsById, index }, { text, siteId }) {
-  const hits = isBlank(text) ? listings.map(({ id }) => ({ id, match: {} })) : findHits(index, text);
-  return hits
-    .map(({ id, match }) => {
-      const listing = listingsById.get(id);
-      // A function, so that only the rows on screen pay for it.
-      return { id, listing, getMatchedAssetName: () => findMatchedAssetName(listing, match) };
-    })
-    .filter(({ listing }) => !siteId || listing.siteId === siteId);
+/** Lists and indexes the cached JSAs. The list is ready long before the index, so they load separately. */
+export function createSearch(scope) {
+  const { userId, database } = scope;
+
+  const listJsas = cacheUntilPull(scope, async () => {
+    const { compare } = new Intl.Collator();
+    const listings = await database.read((sql) => listJsaListings(sql, userId));
+    return listings.sort((left, right) => compare(left.title, right.title));
+  });
+
+  const loadCorpus = cacheUntilPull(scope, async () => {
+    const listings = await listJsas();
+    const namesById = await database.read((sql) => getAssetNamesById(sql, userId));
+    const documents = listings.map((listing) => ({
+      ...listing,
+      assetNames: listing.assetIds.map((assetId) => namesById.get(assetId)).filter(Boolean),
+    }));
+    return {
+      documentsById: new Map(documents.map((document) => [document.id, document])),
+      index: await buildIndex(documents),
+    };
+  });
+
+  return { listJsas, loadCorpus };
+}
+
+/** Lists the JSAs that match `text`, best first. Each has the `match` that `findMatchedAssetName` reads. */
+export function searchCorpus({ documentsById, index }, text) {
+  return findHits(index, text).map(({ id, match }) => ({ ...documentsById.get(id), match }));
 }

@@ -5,16 +5,19 @@ export function findJsaListing(sql, userId, jsaId) {
   return sql.getDocument('SELECT document FROM jsas WHERE user_id = ? AND id = ?', [userId, jsaId]);
 }
 
-/** Lists every published JSA's listing, with the names of its assets in `assetNames`. */
+// The next two read most of a table. A scan is far faster than lookups in random uuid order,
+// and one JSON value crosses to JavaScript faster than thousands of rows.
 export function listJsaListings(sql, userId) {
-  // One JSON value crosses the native bridge faster than thousands of rows.
   return sql.getDocument(
-    `SELECT json_group_array(json_set(json_remove(jsas.document, '$.assetIds'), '$.assetNames', json((
-       SELECT json_group_array(assets.name) FROM json_each(jsas.document, '$.assetIds') AS link
-       CROSS JOIN assets ON assets.user_id = jsas.user_id AND assets.id = link.value
-     )))) AS document FROM jsas WHERE user_id = ?`,
+    'SELECT json_group_array(json(document)) AS document FROM jsas NOT INDEXED WHERE user_id = ?',
     [userId],
   );
+}
+
+export async function getAssetNamesById(sql, userId) {
+  const statement =
+    'SELECT json_group_array(json_array(id, name)) AS document FROM assets NOT INDEXED WHERE user_id = ?';
+  return new Map(await sql.getDocument(statement, [userId]));
 }
 
 export function findJsaVersion(sql, userId, jsaId, version) {

@@ -3,23 +3,21 @@ import { after, test } from 'node:test';
 import { seedCatalogue } from '../../../dev/sample/seedCatalogue.js';
 import { createSignedInPhone } from '../../../dev/testing/testPhone.js';
 import { startTestServer } from '../../../dev/testing/testServer.js';
-import { searchCorpus } from '../../src/services/search.js';
+import { findMatchedAssetName, searchCorpus } from '../../src/services/search.js';
 
 const server = await startTestServer();
 after(() => server.close());
-const { users, sites } = await seedCatalogue(server.context, 'UTC');
+const { users } = await seedCatalogue(server.context, 'UTC');
 const phone = await createSignedInPhone(server, users.worker);
 const corpus = await phone.services.search.loadCorpus();
 
-const findTitles = (text, siteId) =>
-  searchCorpus(corpus, { text, siteId }).map(({ listing }) => listing.title);
+const findTitles = (text) => searchCorpus(corpus, text).map(({ title }) => title);
 
 const FIRST_RESULTS = {
   convayor: 'Conveyor isolation',
   CÓNVÉYOR: 'Conveyor isolation',
   conveyro: 'Conveyor isolation',
   tnak: 'Tank entry',
-  fork: 'Forklift pre-start',
   'confined sp': 'Tank entry',
   thickener: 'Tank entry',
   cv12: 'Conveyor isolation',
@@ -32,10 +30,10 @@ for (const [text, title] of Object.entries(FIRST_RESULTS)) {
   });
 }
 
-test('a blank search lists every JSA of the chosen site by title', () => {
-  assert.deepEqual(findTitles(' ', sites.terminal.id), ['Forklift pre-start', 'Hot work']);
+test('an exact match hides near matches', () => {
+  assert.deepEqual(findTitles('fork'), ['Forklift pre-start']);
 });
 
 test('a match on an asset names that asset', () => {
-  assert.equal(searchCorpus(corpus, { text: 'fl 11' })[0].getMatchedAssetName(), 'Forklift FL-11');
+  assert.equal(findMatchedAssetName(searchCorpus(corpus, 'fl 11')[0]), 'Forklift FL-11');
 });

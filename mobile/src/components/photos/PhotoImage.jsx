@@ -8,7 +8,7 @@ import { TextScaleLimit } from '../../context/TextScaleContext.jsx';
 import { useQuery } from '../../hooks/useQuery.js';
 import { AppText, Icon, layoutStyles } from '../common/index.js';
 
-function Placeholder({ icon = 'image', label }) {
+function Placeholder({ icon, label }) {
   return (
     <View style={styles.placeholder}>
       <Icon name={icon} color={COLORS.secondary} />
@@ -37,7 +37,7 @@ export function PhotoImage({ photoId, label, absence, contentFit = 'cover' }) {
     );
   }
   if (error || hasLoadFailed) return <Placeholder icon="wifi-off" label="Could not load" />;
-  if (!data) return <Placeholder />;
+  if (!data) return <Placeholder icon="image" label="Loading" />;
   return (
     <Image
       source={data.source}

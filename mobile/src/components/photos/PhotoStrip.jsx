@@ -28,12 +28,7 @@ export function PhotoStrip({ photoIds, record, onRemove }) {
   return (
     <Row isWrapping>
       {photos.map((photo, index) => (
-        <Touchable
-          key={photo.photoId}
-          aria-label={photo.label}
-          style={styles.thumbnail}
-          onPress={() => setViewedIndex(index)}
-        >
+        <Touchable key={photo.photoId} style={styles.thumbnail} onPress={() => setViewedIndex(index)}>
           <PhotoImage {...photo} />
         </Touchable>
       ))}

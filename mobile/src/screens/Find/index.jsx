@@ -12,7 +12,7 @@ import {
 import { useServices } from '../../context/ServicesContext.js';
 import { useAccount } from '../../hooks/useAccount.js';
 import { useQuery } from '../../hooks/useQuery.js';
-import { searchCorpus } from '../../services/search.js';
+import { findMatchedAssetName, searchCorpus } from '../../services/search.js';
 import { buildSiteOptions } from '../../utils/filterOptions.js';
 
 const NO_MATCH = { icon: 'search', title: 'No JSA found', message: 'Try another word, or scan the asset.' };
@@ -22,38 +22,45 @@ const NO_JSAS = {
   message: 'Pull down to sync, or ask your administrator to publish one.',
 };
 
-const JsaRow = memo(function JsaRow({ listing, siteName, assetName }) {
+const JsaRow = memo(function JsaRow({ jsaId, title, detail, assetName }) {
   const navigation = useNavigation();
   return (
     <ListRow
       icon="file-text"
-      title={listing.title}
-      detail={joinDetails(listing.activity, siteName)}
-      onPress={() => navigation.navigate('JsaDetail', { jsaId: listing.id })}
+      title={title}
+      detail={detail}
+      onPress={() => navigation.navigate('JsaDetail', { jsaId })}
     >
       {assetName && <Badge label={assetName} icon="tag" />}
     </ListRow>
   );
 });
 
-export function FindScreen() {
+/** Returns a query for the JSAs that match `text`, or for all of them when it is blank. */
+function useJsaSearch(text) {
   const { search } = useServices();
+  const listQuery = useQuery(search.listJsas);
+  const corpusQuery = useQuery(search.loadCorpus);
+  const corpus = corpusQuery.data;
+  const hits = useMemo(() => corpus && searchCorpus(corpus, text), [corpus, text]);
+  return isBlank(text) ? listQuery : { ...corpusQuery, data: hits };
+}
+
+export function FindScreen() {
   const { sites } = useAccount();
-  const query = useQuery(search.loadCorpus);
   const [typedText, setTypedText] = useState('');
   const [siteId, setSiteId] = useState(null);
   // The keystroke paints first, and the list follows.
   const text = useDeferredValue(typedText);
-  const hits = useMemo(
-    () => (query.data ? searchCorpus(query.data, { text, siteId }) : []),
-    [query.data, text, siteId],
-  );
+  const query = useJsaSearch(text);
+  const hits = query.data?.filter((jsa) => !siteId || jsa.siteId === siteId) ?? [];
 
-  const renderHit = ({ listing, getMatchedAssetName }) => (
+  const renderHit = (jsa) => (
     <JsaRow
-      listing={listing}
-      siteName={sites.find((site) => site.id === listing.siteId)?.name}
-      assetName={getMatchedAssetName()}
+      jsaId={jsa.id}
+      title={jsa.title}
+      detail={joinDetails(jsa.activity, sites.find((site) => site.id === jsa.siteId)?.name)}
+      assetName={findMatchedAssetName(jsa)}
     />
   );
 

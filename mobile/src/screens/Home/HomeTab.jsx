@@ -1,3 +1,4 @@
+import { useNavigationState } from '@react-navigation/native';
 import { useNotificationPrompt } from '../../components/alerts/useNotificationPrompt.jsx';
 import { ListScreen, SectionTitle } from '../../components/common/index.js';
 import { SaveFailureNotice } from '../../components/draft/SaveFailureNotice.jsx';
@@ -24,6 +25,10 @@ function HomeOverview() {
 
 /** What the three tabs share: the greeting, the status card and the tiles, above a titled list. */
 export function HomeTab({ title, notice, ...listProps }) {
+  const isSelected = useNavigationState((state) => state.routes[state.index].name === title);
+  // A hidden tab's copy of the buttons must not take keyboard focus.
+  if (!isSelected) return null;
+
   const listHeader = (
     <>
       <HomeOverview />
