@@ -1,4 +1,3 @@
-import { isBlank } from '@midrail/rules';
 import MiniSearch from 'minisearch';
 import { getAccount } from '../storage/accounts.js';
 import { getAssetNamesById, listJsaListings } from '../storage/catalogue.js';
