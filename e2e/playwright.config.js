@@ -11,5 +11,8 @@ export default defineConfig({
   expect: { timeout: 15_000 },
   reporter: 'list',
   use: { launchOptions: getLaunchOptions(), actionTimeout: 20_000, locale: 'en-GB' },
-  projects: [{ name: 'phone', testDir: './phone' }],
+  projects: [
+    { name: 'phone', testDir: './phone' },
+    { name: 'console', testDir: './console' },
+  ],
 });

@@ -15,6 +15,13 @@ import { resolveProjectPath } from './paths.js';
 
 const DEFAULT_PHONE_PORT = 8081;
 
+// The API serves the build, as in production, so password links and the security headers work the same.
+const CONSOLE_COMMAND = {
+  name: 'console',
+  command: 'npx vite build --watch --logLevel warn',
+  cwd: resolveProjectPath('console'),
+};
+
 const printingMailer = {
   async sendMail({ to, subject, text }) {
     console.log(`[mail] To: ${to.address}\n[mail] Subject: ${subject}\n${text}\n`);
@@ -69,8 +76,13 @@ await runCommand(async () => {
   const server = await startServer(context, { host: lan ? '0.0.0.0' : '127.0.0.1' });
   const apiUrl = `http://localhost:${server.port}`;
 
-  const addresses = { 'Phone app': `http://localhost:${phonePort}`, API: apiUrl };
+  const addresses = {
+    'Phone app': `http://localhost:${phonePort}`,
+    Console: `${apiUrl}/console/`,
+    API: apiUrl,
+  };
   const commands = [
+    CONSOLE_COMMAND,
     buildExpoCommand({
       name: 'phone',
       directory: 'dev',

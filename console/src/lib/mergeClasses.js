@@ -1,0 +1,6 @@
+import { clsx } from 'clsx';
+import { twMerge } from 'tailwind-merge';
+
+export function mergeClasses(...classValues) {
+  return twMerge(clsx(classValues));
+}
