@@ -61,7 +61,7 @@ test('a new schedule is shown as suspended once its JSA is retired', async ({ pa
 test('signing out ends the session on the server', async ({ pages, server }) => {
   const admin = await openSignedInConsole(pages);
   await admin.openSection('Sites');
-  await admin.clickButton(/^Account of/);
+  await admin.clickButton(/^Account/);
   await admin.getByRole('menuitem', 'Sign out').click();
   await admin.expectText('The Midrail console, for administrators.');
   expect(await server.queryRows("SELECT user_id FROM sessions WHERE kind = 'console'")).toEqual([]);

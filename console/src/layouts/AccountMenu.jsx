@@ -30,12 +30,12 @@ export function AccountMenu({ user, isExpanded }) {
       <Menu items={items} align="start">
         <button
           type="button"
-          aria-label={`Account of ${user.displayName}`}
           className={mergeClasses(
             'flex items-center justify-center gap-2.5 rounded-2xl text-left',
             isExpanded && 'border p-2 hover:bg-field',
           )}
         >
+          <span className="sr-only">Account</span>
           <IconTile className="rounded-full">{getInitials(user.displayName)}</IconTile>
           {isExpanded && (
             <>

@@ -15,6 +15,7 @@ import {
 } from '../recordWording.js';
 import { describeStopCause, listStopTimeline } from '../stops.js';
 import { describeRecordSubject, isBlank, joinDetails } from '../text.js';
+import { describeAnswerContext } from './answerContext.js';
 import { html } from './html.js';
 import { RECORD_STYLES } from './styles.js';
 
@@ -31,16 +32,17 @@ function renderEvidence({ comment, photoIds }, { record, photoUrls }) {
 
 function renderAnswer(entry, options, { hasEvidence }) {
   const { question, answer } = entry;
+  const value = formatAnswerValue(question, answer.value);
+  const isText = question.type === 'text';
   return html`<div class="item">
     <div>
       <p><b>${formatQuestionTitle(entry)}</b></p>
-      <p class="muted">
-        ${joinDetails(entry.control?.description, answer.answeredAt && options.formatDateTime(answer.answeredAt))}
-      </p>
+      <p class="muted">${describeAnswerContext(entry, options.formatDateTime)}</p>
+      ${isText && html`<p class="text"><b>${value}</b></p>`}
       ${listAnswerRemarks(entry, options.formatDateTime).map((remark) => html`<p class="remark">${remark}</p>`)}
       ${hasEvidence && renderEvidence(answer, options)}
     </div>
-    <span class="badge ${getAnswerTone(entry)}">${formatAnswerValue(question, answer.value)}</span>
+    ${!isText && html`<span class="badge ${getAnswerTone(entry)}">${value}</span>`}
   </div>`;
 }
 
@@ -96,6 +98,7 @@ function renderDocument({ kind, facts, banner, content }, { record, formatDateTi
         ${banner}
         <dl>${factItems}</dl>
         ${record.clockFlagged && html`<p class="remark">${CLOCK_FLAG_MESSAGE}</p>`} ${content}
+        <footer class="muted">Record ${record.id}</footer>
       </body>
     </html>`.source;
 }

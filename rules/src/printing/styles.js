@@ -3,12 +3,20 @@ import { html } from './html.js';
 export const RECORD_STYLES = html`<style>
   @page {
     margin: 16mm;
+    @bottom-right {
+      content: 'Page ' counter(page) ' of ' counter(pages);
+      color: #4b5563;
+      font:
+        11px Poppins,
+        system-ui,
+        sans-serif;
+    }
   }
   body {
     margin: 0;
     color: #111827;
     font:
-      13px/1.45 Poppins,
+      12px/1.45 Poppins,
       system-ui,
       sans-serif;
     overflow-wrap: anywhere;
@@ -46,6 +54,9 @@ export const RECORD_STYLES = html`<style>
     margin: 2px 0;
   }
   .text {
+    margin: 6px 0;
+    padding-left: 10px;
+    border-left: 3px solid #e5e7eb;
     white-space: pre-wrap;
   }
   .muted,
@@ -98,6 +109,11 @@ export const RECORD_STYLES = html`<style>
     padding: 8px 0;
     border-top: 1px solid #e5e7eb;
     break-inside: avoid;
+  }
+  footer {
+    margin-top: 12px;
+    font-size: 11px;
+    break-before: avoid;
   }
   img {
     max-width: 240px;

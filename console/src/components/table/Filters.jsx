@@ -26,7 +26,7 @@ export function InputFilter({ name, ...props }) {
 
 export function SearchFilter({ label }) {
   return (
-    <span className="relative min-w-48 grow">
+    <span className="relative grow basis-48">
       <Search size={16} className="absolute top-3 left-3 text-secondary" />
       <InputFilter
         name="search"

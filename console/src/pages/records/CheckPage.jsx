@@ -5,12 +5,12 @@ import {
   formatQuestionTitle,
   getAnswerTone,
   groupEntriesByStep,
-  joinDetails,
   listAnswerRemarks,
   renderCheckHtml,
   RESULT_LABELS,
   summarizeRecord,
 } from '@midrail/rules';
+import { describeAnswerContext } from '@midrail/rules/src/printing/answerContext.js';
 import { useParams } from 'react-router-dom';
 import { Badge } from '../../components/ui/Badge.jsx';
 import { Card } from '../../components/ui/Card.jsx';
@@ -23,20 +23,14 @@ import { RecordDetail } from './RecordDetail.jsx';
 import { StopSummary } from './StopSummary.jsx';
 
 function AnswerRow({ entry, formatTime, hasEvidence }) {
-  const { question, answer, control } = entry;
+  const { question, answer } = entry;
   const value = formatAnswerValue(question, answer.value);
   const isText = question.type === 'text';
   return (
     <div className="flex items-start gap-4 border-t px-5 py-3">
       <div className="min-w-0 grow">
         <p className="font-medium">{formatQuestionTitle(entry)}</p>
-        <p className="text-xs leading-5 text-secondary">
-          {joinDetails(
-            control?.description,
-            control?.critical && 'Critical',
-            answer.answeredAt && formatTime(answer.answeredAt),
-          )}
-        </p>
+        <p className="text-xs leading-5 text-secondary">{describeAnswerContext(entry, formatTime)}</p>
         {isText && <p className="mt-1 font-semibold whitespace-pre-wrap text-primary">{value}</p>}
         {listAnswerRemarks(entry, formatTime).map((remark, index) => (
           <p key={index} className="text-warning">

@@ -50,11 +50,7 @@ export function RecordList({ kind, exportNames, outcomeFilter, ...tableProps }) 
     </Button>
   ));
   return (
-    <Page
-      title="Records"
-      subtitle="Every check and stop. Exports are CSV files of what is filtered."
-      actions={exportButtons}
-    >
+    <Page title="Records" subtitle="Every check and every stop." actions={exportButtons}>
       <ErrorNotice error={download.error} />
       <Card>
         <nav aria-label="Kind of record" className="flex gap-1 border-b px-5 py-3">

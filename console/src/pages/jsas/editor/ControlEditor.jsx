@@ -71,7 +71,7 @@ export function ControlEditor({ control, path, label }) {
         <ItemMenu {...itemProps} />
       </div>
       <div className="mt-1.5 space-y-3 pl-12">
-        <div className="flex flex-wrap gap-x-3">
+        <div className="flex flex-wrap items-start gap-x-3">
           <Checkbox
             label="Critical control"
             checked={control.critical}

@@ -54,7 +54,7 @@ export function OutlineEditor() {
       <div className="px-1 pt-1">
         <h2 className="text-lg font-semibold">Steps</h2>
         <p className="text-secondary">
-          Paste a list from Word, Excel or a PDF into a step, hazard or control, and each line becomes one.
+          Paste a list into a step, hazard or control to add one for each line.
         </p>
       </div>
       {outline.steps.map((step, index) => (

@@ -15,8 +15,7 @@ import { QUESTION } from './outlineItems.js';
 const TYPE_HINTS = {
   yesNoNa: (
     <>
-      <strong className="font-semibold text-primary">“Yes” must be the safe answer.</strong> Ask “Is the guard
-      on?”, not “Is the guard missing?”
+      Word it so that <strong className="font-semibold text-ink">“Yes” is the safe answer</strong>.
     </>
   ),
   number: 'A reading below the minimum or above the maximum fails.',

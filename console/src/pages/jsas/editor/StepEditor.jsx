@@ -15,12 +15,12 @@ function HazardEditor({ hazard, path, label }) {
   const itemProps = { kind: HAZARD, item: hazard, path, label };
   return (
     <div role="group" aria-label={label} className="rounded-2xl border">
-      <div className="flex items-start gap-2 p-3">
+      <div className="flex items-start gap-2 rounded-t-2xl bg-fill p-3">
         <IconTile icon={TriangleAlert} tone={SEVERITY_TONES[hazard.severity]} />
         <ItemText
           {...itemProps}
           placeholder="Type a hazard or paste a list."
-          className="font-medium"
+          className="font-semibold"
           onChange={(description) => updateHazard({ description })}
         />
         <Select
