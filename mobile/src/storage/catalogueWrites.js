@@ -52,10 +52,12 @@ function deleteUnusedJsaVersions(sql, userId) {
 
 /** A pull sets `shouldReplace`, because it adds control owners and assets, which change within a version. */
 export function insertJsaVersions(sql, userId, jsas, { shouldReplace = false } = {}) {
+  // With the id and version in the key, SQLite need not parse each document a second time to find them.
+  const jsasByKey = Object.fromEntries(jsas.map((jsa) => [JSON.stringify([jsa.id, jsa.version]), jsa]));
   return sql.run(
     `INSERT OR ${shouldReplace ? 'REPLACE' : 'IGNORE'} INTO jsa_versions (user_id, jsa_id, version, document)
-     SELECT ?, value ->> 'id', value ->> 'version', value FROM json_each(?)`,
-    [userId, JSON.stringify(jsas)],
+     SELECT ?, key ->> 0, key ->> 1, value FROM json_each(?)`,
+    [userId, JSON.stringify(jsasByKey)],
   );
 }
 

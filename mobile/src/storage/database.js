@@ -68,8 +68,9 @@ function createDatabase(connection) {
 }
 
 export async function openDatabase(connection) {
+  // With the default 2 MB page cache, a large first pull rewrites the same index pages many times.
   await connection.execAsync(
-    'PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL; PRAGMA foreign_keys = ON',
+    'PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL; PRAGMA foreign_keys = ON; PRAGMA cache_size = -16000',
   );
   const database = createDatabase(connection);
   const { user_version: schemaVersion } = await database.read((sql) => sql.getRow('PRAGMA user_version'));

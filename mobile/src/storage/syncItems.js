@@ -8,6 +8,9 @@ const ITEM_COLUMNS = `
 const IS_AUTOMATIC = `state <> 'done' AND (state <> 'failed' OR kind = 'stopEvent'
   OR user_id IN (SELECT user_id FROM accounts WHERE status = 'draining'))`;
 
+// ?2 is nowMs and ?3 is latestMs. A wait ends after latestMs only if the clock has been set back, so it is over.
+const IS_BACKING_OFF = 'coalesce(next_attempt_at > ?2 AND next_attempt_at <= ?3, false)';
+
 const IS_WAITING_FOR_DEPENDENCY = `(kind = 'check' AND EXISTS (
   SELECT 1 FROM sync_items dependency
   WHERE dependency.check_id = sync_items.check_id AND dependency.kind <> 'check' AND dependency.state <> 'done'))`;
@@ -34,17 +37,27 @@ export function enqueueItem(sql, userId, { kind, refId, checkId, label }) {
   );
 }
 
+/** Lists `{ kind, dueCount, nextAttemptAt }` for each kind that has items to send without a tap. */
+export function summarizeAutomaticItems(sql, userId, { nowMs, latestMs }) {
+  return sql.getRows(
+    `SELECT kind, count(*) FILTER (WHERE NOT ${IS_BACKING_OFF}) AS dueCount,
+       min(next_attempt_at) FILTER (WHERE ${IS_BACKING_OFF}) AS nextAttemptAt
+     FROM sync_items WHERE user_id = ?1 AND ${IS_AUTOMATIC} GROUP BY kind ORDER BY kind = 'stopEvent' DESC`,
+    [userId, nowMs, latestMs],
+  );
+}
+
 /** Marks up to `limit` due items of `kind` as sending, and returns them. */
-export function claimDueItems(sql, userId, { kind, limit, excludedIds, nowMs }) {
+export function claimDueItems(sql, userId, { kind, limit, excludedIds, nowMs, latestMs }) {
   const priority = kind === 'photo' ? `${BELONGS_TO_STOPPED_CHECK} DESC, id` : 'id';
   return sql.runReturning(
     `UPDATE sync_items SET state = 'sending', next_attempt_at = NULL WHERE id IN (
        SELECT id FROM sync_items
-       WHERE user_id = ? AND kind = ? AND ${IS_AUTOMATIC} AND (next_attempt_at IS NULL OR next_attempt_at <= ?)
-         AND id NOT IN (SELECT value FROM json_each(?)) AND NOT ${IS_WAITING_FOR_DEPENDENCY}
-       ORDER BY ${priority} LIMIT ?)
+       WHERE user_id = ?1 AND kind = ?4 AND ${IS_AUTOMATIC} AND NOT ${IS_BACKING_OFF}
+         AND id NOT IN (SELECT value FROM json_each(?5)) AND NOT ${IS_WAITING_FOR_DEPENDENCY}
+       ORDER BY ${priority} LIMIT ?6)
      RETURNING ${ITEM_COLUMNS}`,
-    [userId, kind, nowMs, JSON.stringify(excludedIds), limit],
+    [userId, nowMs, latestMs, kind, JSON.stringify(excludedIds), limit],
   );
 }
 
@@ -75,14 +88,6 @@ export function requeueItemsAtLaunch(sql) {
   );
 }
 
-/** Makes due each item whose next attempt is after `latestMs`. */
-export function clearWaitsAfter(sql, userId, latestMs) {
-  return sql.run(
-    "UPDATE sync_items SET next_attempt_at = NULL WHERE user_id = ? AND state <> 'done' AND next_attempt_at > ?",
-    [userId, latestMs],
-  );
-}
-
 export function makeStopsDue(sql, userId) {
   return sql.run(
     "UPDATE sync_items SET next_attempt_at = NULL WHERE user_id = ? AND state <> 'done' AND kind = 'stopEvent'",
@@ -96,15 +101,6 @@ export function resetUnsentItems(sql, userId) {
      WHERE user_id = ? AND state IN ('queued', 'failed')`,
     [userId],
   );
-}
-
-export async function findNextAttemptTime(sql, userId, nowMs) {
-  const { nextAttemptAt } = await sql.getRow(
-    `SELECT min(next_attempt_at) AS nextAttemptAt FROM sync_items
-     WHERE user_id = ? AND ${IS_AUTOMATIC} AND next_attempt_at > ?`,
-    [userId, nowMs],
-  );
-  return nextAttemptAt;
 }
 
 export function countUnsentItems(sql, userId) {

@@ -56,6 +56,11 @@ export function createHttpBackend(baseUrl) {
     return response.data;
   }
 
+  /** Posts to a route that answers 204. A 200 is a Wi-Fi login page's, whatever its body. */
+  function sendCommand(token, url, data) {
+    return sendRequest(token, 'post', url, { data, validateStatus: (status) => status === 204 });
+  }
+
   function uploadPhoto(token, { file, ...fields }) {
     const data = new FormData();
     Object.entries(fields).forEach(([name, value]) => data.append(name, value));
@@ -65,8 +70,8 @@ export function createHttpBackend(baseUrl) {
 
   return {
     login: (data) => sendRequest(null, 'post', '/auth/login', { data, timeout: TRANSFER_TIMEOUT_MS }),
-    logout: (token) => sendRequest(token, 'post', '/auth/logout'),
-    changePassword: (token, data) => sendRequest(token, 'post', '/auth/password', { data }),
+    logout: (token) => sendCommand(token, '/auth/logout'),
+    changePassword: (token, data) => sendCommand(token, '/auth/password', data),
     pullChanges: (token, since) =>
       sendRequest(token, 'get', '/sync/pull', { params: { since }, timeout: TRANSFER_TIMEOUT_MS }),
     uploadPhoto,
@@ -77,7 +82,7 @@ export function createHttpBackend(baseUrl) {
     getStop: (token, stopId) => sendRequest(token, 'get', `/stop-events/${stopId}`),
     updateStop: (token, stopId, data) => sendRequest(token, 'patch', `/stop-events/${stopId}`, { data }),
     getTeamReview: (token, params) => sendRequest(token, 'get', '/team-review', { params }),
-    markAlertsRead: (token, ids) => sendRequest(token, 'post', '/alerts/read', { data: { ids } }),
+    markAlertsRead: (token, ids) => sendCommand(token, '/alerts/read', { ids }),
     downloadPhoto: (token, remotePath) =>
       sendRequest(token, 'get', remotePath, { responseType: 'arraybuffer', timeout: TRANSFER_TIMEOUT_MS }),
     getPhotoSource: (token, remotePath) => ({

@@ -1,10 +1,9 @@
 import { getAccount } from '../../storage/accounts.js';
 import {
   claimDueItems,
-  clearWaitsAfter,
   completeItem,
-  findNextAttemptTime,
   rescheduleItem,
+  summarizeAutomaticItems,
 } from '../../storage/syncItems.js';
 import { ConnectionError } from '../backend/backendErrors.js';
 import { coalesceCalls } from '../coalesceCalls.js';
@@ -34,18 +33,18 @@ export function createUploadQueue(scope, { onUploaded }) {
     const { status } = await getAccount(sql, userId);
     if (status === 'inactive') return [];
     const nowMs = clock.now();
-    // No wait is longer than MAX_WAIT_MS unless the clock has been set back since it was stored.
-    await clearWaitsAfter(sql, userId, nowMs + MAX_WAIT_MS);
+    const timeRange = { nowMs, latestMs: nowMs + MAX_WAIT_MS };
+    const summaries = await summarizeAutomaticItems(sql, userId, timeRange);
 
     const excludedIds = [...activeItems].map((item) => item.id);
     const claimedItems = [];
-    for (const [kind, maxUploadCount] of Object.entries(MAX_UPLOADS_BY_KIND)) {
-      const limit = maxUploadCount - [...activeItems].filter((item) => item.kind === kind).length;
+    for (const { kind } of summaries.filter(({ dueCount }) => dueCount > 0)) {
+      const limit = MAX_UPLOADS_BY_KIND[kind] - [...activeItems].filter((item) => item.kind === kind).length;
       if (limit > 0)
-        claimedItems.push(...(await claimDueItems(sql, userId, { kind, limit, excludedIds, nowMs })));
+        claimedItems.push(...(await claimDueItems(sql, userId, { ...timeRange, kind, limit, excludedIds })));
     }
-    const nextAttemptAt = await findNextAttemptTime(sql, userId, nowMs);
-    if (nextAttemptAt !== null) scheduleRetry(nextAttemptAt - nowMs);
+    const attemptTimes = summaries.flatMap(({ nextAttemptAt }) => nextAttemptAt ?? []);
+    if (attemptTimes.length > 0) scheduleRetry(Math.min(...attemptTimes) - nowMs);
     return claimedItems;
   }
 

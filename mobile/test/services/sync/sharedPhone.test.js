@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { DAY_MS, HOUR_MS } from '@midrail/rules';
 import { createHttpBackend } from '../../../src/services/backend/httpBackend.js';
-import { dropRequest, replyWithError } from './faults.js';
+import { dropRequest, replyWithError, replyWithJson } from './faults.js';
 import {
   getSignedInUserId,
   listItemStates,
@@ -49,15 +49,20 @@ test('signing out with an empty queue revokes and deletes the token', async () =
   await assert.rejects(pullWithToken(token), { status: 401 });
 });
 
-test('a revocation that gets no reply is tried again', async () => {
-  const phone = await createPhone();
-  const token = getWorkerToken(phone);
-  network.injectFault(ROUTES.logout, dropRequest);
-  await signOutAndSync(phone);
-  network.clearFaults();
-  await phone.syncNow();
-  await assert.rejects(pullWithToken(token), { status: 401 });
-});
+for (const [description, fault] of [
+  ['no reply', dropRequest],
+  ["a login page's JSON", replyWithJson({ captive: true })],
+]) {
+  test(`a revocation that gets ${description} is tried again`, async () => {
+    const phone = await createPhone();
+    const token = getWorkerToken(phone);
+    network.injectFault(ROUTES.logout, fault);
+    await signOutAndSync(phone);
+    network.clearFaults();
+    await phone.syncNow();
+    await assert.rejects(pullWithToken(token), { status: 401 });
+  });
+}
 
 test('a sign-out made offline holds after a relaunch', async () => {
   const { phone } = await signOutWithUnsentWork();
