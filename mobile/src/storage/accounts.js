@@ -49,6 +49,11 @@ export function updateAccountFromPull(sql, { user, sites, updatedAt, isFull }, n
   );
 }
 
-export function updateReconciledCheckCount(sql, userId, checkCount) {
-  return sql.run('UPDATE accounts SET reconciled_check_count = ? WHERE user_id = ?', [checkCount, userId]);
+/** Does nothing once a later pull has been applied, because its count may cover other sites. */
+export function updateReconciledCheckCount(sql, { user, checkCount, updatedAt }) {
+  return sql.run('UPDATE accounts SET reconciled_check_count = ? WHERE user_id = ? AND pull_stamp = ?', [
+    checkCount,
+    user.id,
+    updatedAt,
+  ]);
 }

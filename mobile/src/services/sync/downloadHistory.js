@@ -5,7 +5,8 @@ import { countUnsentRecords } from '../../storage/syncItems.js';
 const PAGE_SIZE = 200;
 
 /** Downloads the user's checks from other phones, newest first, until it has as many as `pull` counted. */
-export async function downloadHistory({ userId, database, backend, callWithToken }, { checkCount, user }) {
+export async function downloadHistory({ userId, database, backend, callWithToken }, pull) {
+  const { checkCount, user } = pull;
   const { reconciledCheckCount } = await database.read((sql) => getAccount(sql, userId));
   if (reconciledCheckCount === checkCount) return;
 
@@ -25,5 +26,5 @@ export async function downloadHistory({ userId, database, backend, callWithToken
     listedCheckIds.push(...checks.map((check) => check.id));
     cursor = nextCursor ?? null;
   }
-  await database.write((sql) => updateReconciledCheckCount(sql, userId, checkCount), { isSilent: true });
+  await database.write((sql) => updateReconciledCheckCount(sql, pull), { isSilent: true });
 }

@@ -1,11 +1,14 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { setUserSites } from '@midrail/server/src/services/users.js';
+import { publishOutline } from '../../../../dev/sample/publishOutline.js';
 import { buildCheck } from '../../../../dev/sample/recordBuilder.js';
+import { TEST_OUTLINE } from '../../../../dev/testing/testJsa.js';
 import { dropReplyAfterCommit, replyWithJson } from './faults.js';
 import { submitAndUpload } from './phoneActions.js';
 import { ROUTES, setUpSyncFixture } from './syncFixture.js';
 
-const { org, network, createPhone } = await setUpSyncFixture();
+const { context, org, network, createPhone } = await setUpSyncFixture();
 
 const TWO_PAGE_CHECK_COUNT = 201;
 
@@ -61,4 +64,32 @@ test('a dropped reply does not download the whole history again', async () => {
   network.requestedRoutes.length = 0;
   await phone.syncNow();
   assert.equal(network.countRequests(ROUTES.history), 1);
+});
+
+test("a download that a sign-in overtook does not hide the new site's checks", async () => {
+  const { admin, users, site, otherSite } = org;
+  const setSites = (...sites) =>
+    setUserSites(
+      context,
+      admin,
+      users.worker.id,
+      sites.map(({ id }) => id),
+    );
+  const otherJsa = await publishOutline(context, admin, { siteId: otherSite.id, outline: TEST_OUTLINE });
+  await storeChecks(1);
+  await setSites(otherSite);
+  const { body: otherCheck } = await org.api.worker.post('/checks').send(buildCheck(otherJsa));
+  await setSites(site);
+  const phone = await createPhone();
+  const pages = network.holdRequests(ROUTES.history);
+  phone.syncNow();
+  await pages.waitForRequests();
+  await setSites(otherSite);
+  await phone.signIn(users.worker);
+  pages.releaseRequests(replyWithJson({ checks: [], nextCursor: null }));
+  await phone.syncNow();
+  assert.deepEqual(
+    (await listChecks(phone)).map(({ id }) => id),
+    [otherCheck.id],
+  );
 });

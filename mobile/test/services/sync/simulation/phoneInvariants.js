@@ -50,7 +50,7 @@ export async function assertRetryDrainsQueue({ org }, phone) {
   assert.deepEqual(listUnsentRows(phone), []);
 }
 
-async function readSyncedState(phone, userId) {
+async function readSyncedState(phone, userId, unsentIds) {
   await phone.syncNow();
   const { records, profile } = phone.services;
   const [checks, stops] = [await records.listChecks({ limit: 1000 }), phone.listStops()];
@@ -59,7 +59,6 @@ async function readSyncedState(phone, userId) {
     [],
   );
 
-  const unsentIds = new Set(listUnsentRows(phone).map((item) => item.ref_id));
   const { siteIds } = profile.store.getState().user;
   const summaries = [...checks, ...stops]
     .filter((record) => siteIds.includes(record.siteId) && !unsentIds.has(record.id))
@@ -74,9 +73,14 @@ async function readSyncedState(phone, userId) {
 export async function assertCacheEqualsFreshPull({ server, org }, phone) {
   const userId = getSignedInUserId(phone);
   if (!userId) return;
+  // The server may or may not hold a record that awaits Retry, because its replies may have been dropped.
+  const unsentIds = new Set(listUnsentRows(phone).map((item) => item.ref_id));
   const freshPhone = await createSignedInPhone(server, findUser(org, userId));
   try {
-    assert.deepEqual(await readSyncedState(phone, userId), await readSyncedState(freshPhone, userId));
+    assert.deepEqual(
+      await readSyncedState(phone, userId, unsentIds),
+      await readSyncedState(freshPhone, userId, unsentIds),
+    );
   } finally {
     freshPhone.close();
   }

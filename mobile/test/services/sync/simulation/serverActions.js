@@ -1,5 +1,4 @@
-import { createAsset } from '@midrail/server/src/services/assets.js';
-import { changeCatalogue } from '@midrail/server/src/services/catalogueChange.js';
+import { createAsset, updateAsset } from '@midrail/server/src/services/assets.js';
 import { retireJsa, setControlOwner, setJsaAssets } from '@midrail/server/src/services/jsas.js';
 import { reviewStop } from '@midrail/server/src/services/stopReview.js';
 import { setUserSites } from '@midrail/server/src/services/users.js';
@@ -36,17 +35,20 @@ async function linkNewAsset({ context, org, actionIndex, assets }, { id, siteId 
   await setJsaAssets(context, org.admin, id, [asset.id]);
 }
 
-function archiveAsset({ context, org, random, assets }) {
-  const { id } = random.pickItem(assets);
-  return changeCatalogue(context, org.admin, (client, stamp) =>
-    client.query('UPDATE assets SET archived = true, updated_at = $2 WHERE id = $1', [id, stamp]),
-  );
+function archiveOrMoveAsset({ context, org, random, assets }) {
+  const changes = random.pickItem([
+    { archived: true },
+    { siteId: org.site.id },
+    { siteId: org.otherSite.id },
+  ]);
+  return updateAsset(context, org.admin, random.pickItem(assets).id, changes);
 }
 
-function changeControlOwner(simulation, jsa) {
-  return setControlOwner(simulation.context, simulation.org.admin, jsa.id, {
+function changeControlOwner({ context, org }, jsa) {
+  const { supervisor, otherSupervisor } = org.users;
+  return setControlOwner(context, org.admin, jsa.id, {
     controlId: jsa.questions[QUESTION_INDEXES.ordinaryControl].controlId,
-    ownerUserId: pickWorker(simulation).id,
+    ownerUserId: jsa.siteId === org.site.id ? supervisor.id : otherSupervisor.id,
   });
 }
 
@@ -66,7 +68,7 @@ const CATALOGUE_EDITS = [
   reviseJsa,
   withdrawJsa,
   linkNewAsset,
-  archiveAsset,
+  archiveOrMoveAsset,
   changeControlOwner,
   changeWorkerSites,
 ];
