@@ -8,16 +8,20 @@ import {
   RESULT_LABELS,
   STOP_STATUS_LABELS,
 } from '@midrail/rules';
-import { DateTime } from 'luxon';
 import { formatFlag } from './changeLog.js';
 
 const OUTCOME_LABELS = { pass: 'Pass', fail: 'Fail', na: 'N/A', noted: 'Needs attention' };
 
-/** Site time, in the form that Excel reads as a date in every locale. */
+const timeFormatsByZone = new Map();
+
+/** Site time as "2027-01-08 14:05:00", which is the sv-SE form and a date to Excel in every locale. */
 function formatTime(time, { timeZone }) {
   if (!time) return null;
-  const dateTime = DateTime.fromJSDate(new Date(time), { zone: timeZone });
-  return dateTime.toSQL({ includeOffset: false }).split('.')[0];
+  if (!timeFormatsByZone.has(timeZone)) {
+    const options = { timeZone, dateStyle: 'short', timeStyle: 'medium' };
+    timeFormatsByZone.set(timeZone, new Intl.DateTimeFormat('sv-SE', options));
+  }
+  return timeFormatsByZone.get(timeZone).format(new Date(time));
 }
 
 const readTime = (field) => (record) => formatTime(record[field], record);

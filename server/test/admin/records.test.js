@@ -113,6 +113,12 @@ for (const formula of ['=1+1', '+1+1', '-1+1', '@SUM(A1)']) {
   });
 }
 
+test("exported times are in the site's time zone", async () => {
+  await org.adminApi.patch(`/admin/sites/${org.site.id}`).send({ timeZone: 'Australia/Perth' }).expect(200);
+  await uploadCheck({ submittedAt: '2026-03-01T16:05:09Z' });
+  assert.equal((await exportRows('checks'))[0].Submitted, '2026-03-02 00:05:09');
+});
+
 test('a negative reading is exported as a number', async () => {
   await uploadCheck({ answerOverrides: { [ordinaryReading]: { value: '−5,5' } } });
   assert.equal((await exportRows('answers'))[ordinaryReading].Answer, '-5.5');

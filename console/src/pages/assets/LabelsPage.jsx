@@ -28,7 +28,7 @@ function QrImage({ value, label }) {
       aria-label={label}
       viewBox={[-QUIET_ZONE_MODULES, -QUIET_ZONE_MODULES, fullSize, fullSize].join(' ')}
       shapeRendering="crispEdges"
-      className="size-[44mm] shrink-0"
+      className="size-[38mm] shrink-0 print:size-[46mm]"
     >
       <path d={squares.join('')} />
     </svg>
@@ -70,7 +70,7 @@ function LabelSheet({ assets }) {
     >
       <Card className="p-5 print:border-0 print:p-0">
         {canPrint ? (
-          <ul className="grid grid-cols-[repeat(auto-fill,92mm)] justify-center gap-[3mm]">
+          <ul className="grid grid-cols-2 gap-[3mm] not-print:xl:grid-cols-3">
             {assets.map((asset) => (
               <Label key={asset.id} asset={asset} />
             ))}

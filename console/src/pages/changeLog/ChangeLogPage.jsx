@@ -1,3 +1,4 @@
+import { joinDetails } from '@midrail/rules';
 import { CalendarClock, FileText, MapPin, QrCode, User } from 'lucide-react';
 import { FilterBar, ListFilter, SelectFilter } from '../../components/table/Filters.jsx';
 import { CursorTable } from '../../components/table/PagedTable.jsx';
@@ -11,16 +12,16 @@ import { listOptions } from '../../lib/options.js';
 const SUBJECT_LABELS = { jsa: 'JSA', schedule: 'Schedule', asset: 'Asset', user: 'Person', site: 'Site' };
 const SUBJECT_ICONS = { jsa: FileText, schedule: CalendarClock, asset: QrCode, user: User, site: MapPin };
 const ACTION_LABELS = {
-  created: 'added',
-  updated: 'changed',
-  draftEdited: 'draft edited',
-  draftDiscarded: 'draft discarded',
-  published: 'published',
-  retired: 'retired',
-  restored: 'restored',
-  ended: 'ended',
-  passwordLinkIssued: 'given a password link',
-  passwordSet: 'set their password',
+  created: 'Added',
+  updated: 'Changed',
+  draftEdited: 'Draft edited',
+  draftDiscarded: 'Draft discarded',
+  published: 'Published',
+  retired: 'Retired',
+  restored: 'Restored',
+  ended: 'Ended',
+  passwordLinkIssued: 'Password link created',
+  passwordSet: 'Password set',
 };
 
 function renderSubject({ subjectType, subjectName, action }) {
@@ -29,7 +30,7 @@ function renderSubject({ subjectType, subjectName, action }) {
     <TitleCell
       tile={tile}
       title={subjectName}
-      detail={`${SUBJECT_LABELS[subjectType]} ${ACTION_LABELS[action]}`}
+      detail={joinDetails(SUBJECT_LABELS[subjectType], ACTION_LABELS[action])}
     />
   );
 }

@@ -1,6 +1,7 @@
 import { isBlank } from '@midrail/rules';
 import { ArrowDown, ArrowUp, Plus, Trash2 } from 'lucide-react';
 import { useState } from 'react';
+import { flushSync } from 'react-dom';
 import { FieldError } from '../../../components/form/Field.jsx';
 import { Button } from '../../../components/ui/Button.jsx';
 import { ConfirmDialog } from '../../../components/ui/ConfirmDialog.jsx';
@@ -31,6 +32,7 @@ export function AddItemButton({
     <div>
       <Button
         id={id}
+        data-list-path={path.join('.')}
         variant={variant}
         icon={Plus}
         onClick={addItem}
@@ -55,7 +57,13 @@ export function ItemMenu({ kind, item, path, label }) {
 
   const moveItem = (offset) =>
     store.editOutline(listPath, (items) => items.splice(index + offset, 0, ...items.splice(index, 1)));
-  const removeItem = () => store.editOutline(listPath, (items) => items.splice(index, 1));
+
+  function removeItem() {
+    flushSync(() => store.editOutline(listPath, (items) => items.splice(index, 1)));
+    // The focused button has gone with its item, so focus moves to the list's Add button.
+    document.querySelector(`[data-list-path="${listPath.join('.')}"]`).focus({ preventScroll: true });
+  }
+
   const menuItems = [
     index > 0 && { label: 'Move up', icon: ArrowUp, onSelect: () => moveItem(-1) },
     !isLast && { label: 'Move down', icon: ArrowDown, onSelect: () => moveItem(1) },
