@@ -24,7 +24,7 @@ test('Find forgives a typo', async ({ phone }) => {
 
 test('Find filters by site', async ({ phone }) => {
   await phone.tapButton('Find');
-  await phone.getRadio('Harbour Terminal').click();
+  await phone.selectOption('Site', 'Harbour Terminal');
   await expect(phone.getButton(/ · /)).toHaveText([/Forklift pre-start/, /Hot work/]);
 });
 

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Text } from 'react-native';
 import { COLORS, FONT_FAMILIES } from '../../constants/theme.js';
 import { useTextScale } from '../../context/TextScaleContext.jsx';
@@ -17,7 +18,7 @@ const getTextStyle = createStyleCache((size, weight, color, scale, isCentered) =
   ...(isCentered && { textAlign: 'center' }),
 }));
 
-export function AppText({
+export const AppText = memo(function AppText({
   size = 14,
   weight = 'regular',
   color = COLORS.text,
@@ -28,4 +29,4 @@ export function AppText({
   const textStyle = getTextStyle(size, weight, color, useTextScale(), isCentered);
   // The scale already includes the system's setting.
   return <Text allowFontScaling={false} style={[textStyle, style]} {...textProps} />;
-}
+});

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { COLORS, RADII } from '../../constants/theme.js';
 import { getSurfaceStyle } from '../../utils/createStyleCache.js';
@@ -65,7 +66,15 @@ export function TextButton({
   );
 }
 
-export function IconButton({ label, icon, color, onPress, style, children, ...touchableProps }) {
+export const IconButton = memo(function IconButton({
+  label,
+  icon,
+  color,
+  onPress,
+  style,
+  children,
+  ...touchableProps
+}) {
   return (
     <Touchable
       aria-label={label}
@@ -77,7 +86,7 @@ export function IconButton({ label, icon, color, onPress, style, children, ...to
       {children}
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   button: {

@@ -2,7 +2,7 @@ import { findAnswerProblem, findLengthError, isStopWorkQuestion } from '@midrail
 import { useEffect, useImperativeHandle, useRef, useState } from 'react';
 import { AppText, Badge, FieldError, TextField, useFormScroll } from '../../components/common/index.js';
 import { useServices } from '../../context/ServicesContext.js';
-import { useTextScale } from '../../context/TextScaleContext.jsx';
+import { useIsNarrow } from '../../context/TextScaleContext.jsx';
 import { ChoiceInput } from './ChoiceInput.jsx';
 import { ControlContext } from './ControlContext.jsx';
 import { EvidenceFields } from './EvidenceFields.jsx';
@@ -10,7 +10,7 @@ import { FailureWarning } from './FailureWarning.jsx';
 import { ReadingInput } from './ReadingInput.jsx';
 
 const LONG_QUESTION_LENGTH = 120;
-const LARGE_TEXT_SCALE = 1.5;
+const MIN_WIDTH_FOR_CONTEXT_FIRST = 330;
 
 // Text inputs are keyed by question, so that a late keyboard event cannot land in the next answer.
 function AnswerInput({ error, ...inputProps }) {
@@ -45,8 +45,8 @@ function AnswerInput({ error, ...inputProps }) {
 export function QuestionPage({ ref, checkId, entry, answer, isScheduled, onOpenOverlay }) {
   const { runner, device } = useServices();
   const { screenReader } = device;
-  // With large text, the context would push the question off the first screen, so it goes last.
-  const isLargeText = useTextScale() >= LARGE_TEXT_SCALE;
+  // On a small phone or with large text, the context would push the question off the screen, so it goes last.
+  const isNarrow = useIsNarrow(MIN_WIDTH_FOR_CONTEXT_FIRST);
   const formScroll = useFormScroll();
   const headingRef = useRef(null);
   const valueRef = useRef(null);
@@ -83,7 +83,7 @@ export function QuestionPage({ ref, checkId, entry, answer, isScheduled, onOpenO
 
   return (
     <>
-      {!isLargeText && controlContext}
+      {!isNarrow && controlContext}
       <AppText
         ref={headingRef}
         role="heading"
@@ -116,7 +116,7 @@ export function QuestionPage({ ref, checkId, entry, answer, isScheduled, onOpenO
         answer={answer}
         problem={problem}
       />
-      {isLargeText && controlContext}
+      {isNarrow && controlContext}
     </>
   );
 }

@@ -37,6 +37,19 @@ const SaveStatus = memo(function SaveStatus({ subject }) {
   );
 });
 
+const StopButton = memo(function StopButton({ isNarrow, onOpenOverlay }) {
+  return (
+    <TextButton
+      aria-label="Stop work"
+      label={isNarrow ? 'Stop' : 'Stop work'}
+      icon="alert-octagon"
+      color={COLORS.danger}
+      style={styles.stopButton}
+      onPress={() => onOpenOverlay('stopConfirmation')}
+    />
+  );
+});
+
 export const RunnerHeader = memo(function RunnerHeader({
   questionNumber,
   questionCount,
@@ -63,14 +76,7 @@ export const RunnerHeader = memo(function RunnerHeader({
           </Row>
           <SaveStatus subject={subject} />
         </Touchable>
-        <TextButton
-          aria-label="Stop work"
-          label={isNarrow ? 'Stop' : 'Stop work'}
-          icon="alert-octagon"
-          color={COLORS.danger}
-          style={styles.stopButton}
-          onPress={() => onOpenOverlay('stopConfirmation')}
-        />
+        <StopButton isNarrow={isNarrow} onOpenOverlay={onOpenOverlay} />
       </Row>
       <ProgressBar label="Check progress" value={questionNumber} max={questionCount} />
     </>

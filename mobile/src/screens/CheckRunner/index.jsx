@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
 import { StopNotices } from '../../components/alerts/StopNotices.jsx';
-import { LoadingIndicator, Screen } from '../../components/common/index.js';
+import { LoadingIndicator, Screen, ScreenHeader } from '../../components/common/index.js';
 import { DraftNotices } from '../../components/draft/DraftNotices.jsx';
 import { useDraft } from '../../hooks/useDraft.js';
 import { QuestionPage } from './QuestionPage.jsx';
@@ -19,7 +19,7 @@ export function CheckRunnerScreen({ route }) {
 
   if (!draft) {
     return (
-      <Screen>
+      <Screen header={<ScreenHeader title="Check" />}>
         <LoadingIndicator />
       </Screen>
     );

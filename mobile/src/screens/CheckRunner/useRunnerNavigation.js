@@ -12,9 +12,10 @@ export function useRunnerNavigation({ checkId, isEditingFromSummary }, pageRef) 
   useEffect(
     () =>
       navigation.addListener('beforeRemove', (event) => {
-        if (event.data.action.type === 'GO_BACK' && !runner.confirmDraft(checkId)) event.preventDefault();
+        const isLeavingDraft = event.data.action.type === 'GO_BACK' && checkStore.getDraft(checkId);
+        if (isLeavingDraft && !runner.confirmDraft(checkId)) event.preventDefault();
       }),
-    [navigation, runner, checkId],
+    [navigation, runner, checkStore, checkId],
   );
 
   return useMemo(() => {

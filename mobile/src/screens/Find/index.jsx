@@ -3,11 +3,12 @@ import { useNavigation } from '@react-navigation/native';
 import { memo, useDeferredValue, useMemo, useState } from 'react';
 import {
   Badge,
-  ChipGroup,
+  ChipRow,
   ListRow,
   ListScreen,
   ScreenHeader,
   SearchField,
+  SelectChip,
 } from '../../components/common/index.js';
 import { useServices } from '../../context/ServicesContext.js';
 import { useAccount } from '../../hooks/useAccount.js';
@@ -82,7 +83,9 @@ export function FindScreen() {
       }
       listHeader={
         sites.length > 1 && (
-          <ChipGroup label="Site" options={buildSiteOptions(sites)} value={siteId} onChange={setSiteId} />
+          <ChipRow>
+            <SelectChip label="Site" options={buildSiteOptions(sites)} value={siteId} onChange={setSiteId} />
+          </ChipRow>
         )
       }
       query={query}

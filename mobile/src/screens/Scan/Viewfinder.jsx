@@ -46,7 +46,7 @@ export function Viewfinder({ onScan }) {
       {isAllowed && isFocused && (
         <scanner.ScannerView
           isTorchOn={isTorchOn}
-          style={StyleSheet.absoluteFill}
+          style={styles.camera}
           onScan={onScan}
           onError={() => setHasFailed(true)}
         />
@@ -89,6 +89,7 @@ const styles = StyleSheet.create({
     borderRadius: RADII.sheet,
     backgroundColor: COLORS.text,
   },
+  camera: { position: 'absolute', top: 0, right: 0, bottom: CONTROLS_HEIGHT, left: 0 },
   controls: {
     position: 'absolute',
     right: 0,
@@ -98,7 +99,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     paddingRight: 8,
-    backgroundColor: COLORS.text,
   },
   hint: { flex: 1, paddingLeft: 16 },
   litTorch: { backgroundColor: COLORS.warningLine },

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText, Button, Column, Icon, layoutStyles, Screen } from '../../components/common/index.js';
 import { COLORS, RADII } from '../../constants/theme.js';
 import { useServices } from '../../context/ServicesContext.js';
+import { useIsNarrow } from '../../context/TextScaleContext.jsx';
 import { useAnnouncement } from '../../hooks/useAnnouncement.js';
 import { useAsyncValue } from '../../hooks/useAsyncValue.js';
 import { useStops } from '../../hooks/useStops.js';
@@ -21,6 +22,7 @@ export function StopWorkScreen({ route, navigation }) {
   const { stopWork, device } = useServices();
   const stop = useStops().find(({ id }) => id === stopId);
   const draft = useAsyncValue(stopWork.openStop, stopId);
+  const isNarrow = useIsNarrow();
   const [sheetName, setSheetName] = useState(null);
   const closeSheet = () => setSheetName(null);
 
@@ -51,9 +53,11 @@ export function StopWorkScreen({ route, navigation }) {
       <StatusBar style="light" />
       <Screen backgroundColor={COLORS.danger}>
         <Column gap={8} style={styles.heading}>
-          <View style={styles.emblem}>
-            <Icon name="alert-octagon" size={52} color={COLORS.danger} />
-          </View>
+          {!isNarrow && (
+            <View style={styles.emblem}>
+              <Icon name="alert-octagon" size={52} color={COLORS.danger} />
+            </View>
+          )}
           <AppText role="heading" size={40} weight="bold" color={COLORS.inverse} isCentered>
             Stop work
           </AppText>

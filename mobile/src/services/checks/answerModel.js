@@ -33,7 +33,7 @@ export function confirmAnswer(question, answer, timestamp) {
   if (isSameValue(question, value, confirmedValue)) return confirmedAnswer;
 
   const newChanges = isAdverseValue(question, confirmedValue)
-    ? [{ value: confirmedValue, changedAt: timestamp }]
+    ? [{ value: confirmedValue.trim(), changedAt: timestamp }]
     : [];
   return { ...confirmedAnswer, changes: [...changes, ...newChanges], stopId: null };
 }
