@@ -53,6 +53,13 @@ test('a refused publish points to each problem', async ({ pages }) => {
   await expect(minimum).toBeFocused();
 });
 
+test('removing a step moves focus to Add step', async ({ pages }) => {
+  const admin = await openTankEntry(pages);
+  await admin.chooseAction('Step 1', 'Remove');
+  await admin.submitDialog('Remove');
+  await expect(admin.getByRole('button', 'Add step')).toBeFocused();
+});
+
 test('a limit that is not a number blocks publishing', async ({ pages }) => {
   const admin = await openTankEntry(pages);
   await admin.getField('Safe maximum').first().fill('1,000');

@@ -10,6 +10,10 @@ import { AddItemButton, ItemMenu } from './ItemButtons.jsx';
 import { ItemText } from './ItemText.jsx';
 import { CONTROL, HAZARD, STEP } from './outlineItems.js';
 
+// The browser lays out later steps only when they are in view, which keeps a long JSA responsive.
+const EAGER_STEP_COUNT = 10;
+const LAZY_LAYOUT_CLASSES = '[contain-intrinsic-height:auto_32rem] [content-visibility:auto]';
+
 function HazardEditor({ hazard, path, label }) {
   const updateHazard = useItemUpdater(path);
   const itemProps = { kind: HAZARD, item: hazard, path, label };
@@ -55,7 +59,7 @@ export const StepEditor = memo(function StepCard({ step, stepIndex }) {
   const updateStep = useItemUpdater(path);
   const itemProps = { kind: STEP, item: step, path, label };
   return (
-    <Card>
+    <Card className={stepIndex >= EAGER_STEP_COUNT && LAZY_LAYOUT_CLASSES}>
       <div role="group" aria-label={label} className="space-y-3 px-5 pt-5 pb-3">
         <div className="flex gap-2">
           <IconTile className="rounded-full bg-primary text-white">{stepIndex + 1}</IconTile>
