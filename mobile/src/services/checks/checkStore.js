@@ -22,7 +22,7 @@ import { createWriteBuffer } from './writeBuffer.js';
  */
 export function createCheckStore({ userId, database }, { onStopQueued }) {
   const store = createStore({ drafts: {}, stops: [], unstoredStopIds: [], saveStatus: 'saved' });
-  const { addWrite, hasPendingWrites, flushWrites } = createWriteBuffer(database);
+  const { addWrite, isWritePending, hasPendingWrites, flushWrites } = createWriteBuffer(database);
   let hasQueuedStop = false;
 
   const getDraft = (checkId) => store.getState().drafts[checkId];
@@ -103,7 +103,8 @@ export function createCheckStore({ userId, database }, { onStopQueued }) {
     for (const copies of storedCopies) {
       // Memory is never older than the stored local copy.
       const localStop = stopsById.get(copies.id) ?? copies.localStop;
-      stopsById.set(copies.id, mergeStopCopies({ ...copies, localStop }));
+      const isUnsent = copies.isUnsent || isWritePending(`stopUpload:${copies.id}`);
+      stopsById.set(copies.id, mergeStopCopies({ ...copies, localStop, isUnsent }));
     }
     store.setState({ stops: sortStops([...stopsById.values()]) });
   }

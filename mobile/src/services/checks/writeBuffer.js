@@ -30,6 +30,7 @@ export function createWriteBuffer(database) {
       pendingWrites.delete(key);
       pendingWrites.set(key, { write, isSilent });
     },
+    isWritePending: (key) => pendingWrites.has(key),
     hasPendingWrites: () => pendingWrites.size > 0,
     flushWrites,
   };

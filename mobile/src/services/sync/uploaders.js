@@ -6,6 +6,7 @@ import { UserError } from '../userError.js';
 import { buildStopPayload } from './stopPayload.js';
 
 const PHOTO_REFUSAL_STATUSES = [400, 403, 409, 413, 415, 422];
+const MAX_SENDS_PER_STOP_ATTEMPT = 2;
 
 /**
  * One uploader per item kind. `send(item)` returns the server's reply once it has echoed the record,
@@ -28,15 +29,18 @@ export function createUploaders({ userId, database, device, backend, callWithTok
       copies: await getStopCopies(sql, refId),
       lostPhotoIds: await listLostPhotoIds(sql, checkId),
     }));
-    const uploadRevision = (stop) =>
-      callWithToken(
-        (token) => backend.uploadStop(token, buildStopPayload(stop, lostPhotoIds)),
-        (reply) => reply.id === refId && reply.revision >= stop.revision,
+    let stop = mergeStopCopies(copies);
+    for (let sendCount = 0; sendCount < MAX_SENDS_PER_STOP_ATTEMPT; sendCount += 1) {
+      const payload = buildStopPayload(stop, lostPhotoIds);
+      const serverStop = await callWithToken(
+        (token) => backend.uploadStop(token, payload),
+        (reply) => reply.id === refId && reply.revision >= payload.revision,
       );
-    const serverStop = await uploadRevision(mergeStopCopies(copies));
-    // The server ignores the evidence of a revision number that another phone has already used.
-    const mergedStop = mergeStopCopies({ ...copies, serverStop });
-    return mergedStop.revision > serverStop.revision ? uploadRevision(mergedStop) : serverStop;
+      // The server ignores the evidence of a revision number that another phone has already used.
+      stop = mergeStopCopies({ ...copies, serverStop });
+      if (stop.revision <= serverStop.revision) return serverStop;
+    }
+    throw new UserError('This stop is being changed on another phone.');
   }
 
   async function sendPhoto({ refId }) {

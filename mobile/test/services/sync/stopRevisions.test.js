@@ -132,3 +132,35 @@ test('a stop with six photos from two phones can still be resumed', async () => 
   const { photoIds, adviser } = await getServerStop();
   assert.deepEqual([photoIds.length, adviser], [6, 'Priya Nair']);
 });
+
+test("a comment finished while another phone's revision is being pulled is kept", async () => {
+  const { offlinePhone, onlinePhone, stop } = await createTwoPhonesWithStop();
+  await setStopComment(onlinePhone, stop, 'Tag is torn');
+  await onlinePhone.syncNow();
+  network.injectFault(ROUTES.stop, replyWithError(503));
+  offlinePhone.beforeStep = (step) => {
+    if (!step.includes('AS is_unsent')) return;
+    offlinePhone.beforeStep = null;
+    setStopComment(offlinePhone, stop, 'Lock is missing');
+  };
+  await reconnectAndSync(offlinePhone);
+  assert.equal(offlinePhone.listStops()[0].comment, 'Tag is torn\nLock is missing');
+});
+
+test('a comment that another phone overtakes twice is sent again later', async () => {
+  const { offlinePhone, onlinePhone, stop } = await createTwoPhonesWithStop();
+  await setStopComment(offlinePhone, stop, 'Lock is missing');
+  const offlineToken = offlinePhone.hardware.tokens.get(stop.userId);
+  const competingComments = ['Tag', 'Tag is torn'];
+  network.injectFault(ROUTES.stop, async (request, _response, next) => {
+    if (request.get('Authorization').endsWith(offlineToken) && competingComments.length > 0) {
+      await setStopComment(onlinePhone, stop, competingComments.shift());
+      await processQueue(onlinePhone);
+    }
+    next();
+  });
+  await offlinePhone.setOnline(true);
+  await processQueue(offlinePhone);
+  await offlinePhone.clock.advanceTime(30_000);
+  assert.equal((await getServerStop()).comment, 'Tag is torn\nLock is missing');
+});
