@@ -5,6 +5,15 @@ export function findActiveCredentials(db, email) {
   return queryRow(db, 'SELECT id, password_hash FROM users WHERE email = $1 AND active', [email]);
 }
 
+/** Locks the user until the transaction ends, if they are active and still have `passwordHash`. Returns whether it did. */
+export async function lockCredentials(client, { id, passwordHash }) {
+  const { rowCount } = await client.query(
+    'SELECT FROM users WHERE id = $1 AND password_hash = $2 AND active FOR NO KEY UPDATE',
+    [id, passwordHash],
+  );
+  return rowCount > 0;
+}
+
 export function findUser(db, userId) {
   return queryRow(db, 'SELECT * FROM user_profiles WHERE id = $1', [userId]);
 }

@@ -4,7 +4,7 @@ import { requireSession } from '../middleware/requireSession.js';
 import { verifyCredentials } from '../services/credentials.js';
 import { changePassword } from '../services/passwordChange.js';
 import { pullChanges } from '../services/pull.js';
-import { createSession, revokeSession } from '../services/sessions.js';
+import { createVerifiedSession, revokeSession } from '../services/sessions.js';
 import { parseInput } from '../validation.js';
 
 export function createAuthRoutes(context) {
@@ -12,10 +12,12 @@ export function createAuthRoutes(context) {
 
   router.post('/auth/login', async (request, response) => {
     const credentials = parseInput(loginSchema, request.body);
-    const userId = await verifyCredentials(context, { ...credentials, ipAddress: request.ip });
-    const token = await createSession(context, userId, 'phone');
+    const account = await verifyCredentials(context, { ...credentials, ipAddress: request.ip });
+    const token = await createVerifiedSession(context, account, 'phone');
     // The reply is a full pull, so the phone's next pull is incremental.
-    response.set('Cache-Control', 'no-store').json({ token, ...(await pullChanges(context, userId, null)) });
+    response
+      .set('Cache-Control', 'no-store')
+      .json({ token, ...(await pullChanges(context, account.id, null)) });
   });
 
   router.post('/auth/logout', requireSession(context), async (request, response) => {

@@ -2,7 +2,7 @@ import { ForbiddenError } from '../errors.js';
 import { findOrganisation } from '../queries/organisations.js';
 import { findUser } from '../queries/users.js';
 import { verifyCredentials } from './credentials.js';
-import { createSession } from './sessions.js';
+import { createVerifiedSession } from './sessions.js';
 
 export function assertAdministrator(user) {
   if (!user.isAdmin)
@@ -11,9 +11,9 @@ export function assertAdministrator(user) {
 
 /** Returns a console session's token. */
 export async function signInToConsole(context, credentials) {
-  const user = await findUser(context.pool, await verifyCredentials(context, credentials));
-  assertAdministrator(user);
-  return createSession(context, user.id, 'console');
+  const account = await verifyCredentials(context, credentials);
+  assertAdministrator(await findUser(context.pool, account.id));
+  return createVerifiedSession(context, account, 'console');
 }
 
 export async function describeConsoleSession({ pool }, user) {

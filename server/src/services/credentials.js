@@ -1,7 +1,8 @@
 import { LIMITS, MINUTE_MS } from '@midrail/rules';
+import { runTransaction } from '../database/transactions.js';
 import { InvalidCredentialsError, RateLimitError } from '../errors.js';
 import { insertLoginFailure, listLoginFailureTimes } from '../queries/loginFailures.js';
-import { findActiveCredentials } from '../queries/users.js';
+import { findActiveCredentials, lockCredentials } from '../queries/users.js';
 import { verifyPassword } from './passwordHashes.js';
 
 const WINDOW_MINUTES = LIMITS.loginFailureWindowMs / MINUTE_MS;
@@ -14,7 +15,7 @@ async function assertUnderFailureLimit(pool, attempt) {
   throw new RateLimitError(RATE_LIMIT_MESSAGE, Math.ceil(retryAfterMs / 1000));
 }
 
-/** Returns the id of the active user with this normalised `email` and `password`. */
+/** Returns `{ id, passwordHash }` of the active user with this normalised `email` and `password`. */
 export async function verifyCredentials({ pool, clock }, { email, password, ipAddress }) {
   const now = clock.now();
   const attempt = { email, ipAddress, now, windowStart: new Date(now - LIMITS.loginFailureWindowMs) };
@@ -24,8 +25,19 @@ export async function verifyCredentials({ pool, clock }, { email, password, ipAd
   const isMatch = await verifyPassword(password, account?.passwordHash);
   // Concurrent attempts may have reached the limit while this one was hashing.
   await assertUnderFailureLimit(pool, attempt);
-  if (isMatch) return account.id;
+  if (isMatch) return account;
 
   await insertLoginFailure(pool, attempt);
   throw new InvalidCredentialsError();
+}
+
+/**
+ * Runs `operation` in a transaction, unless the password of a verified `account` has since changed or the
+ * user has been deactivated. A concurrent change either commits first or waits for this transaction.
+ */
+export function runWithCurrentCredentials({ pool }, account, operation) {
+  return runTransaction(pool, async (client) => {
+    if (!(await lockCredentials(client, account))) throw new InvalidCredentialsError();
+    return operation(client);
+  });
 }

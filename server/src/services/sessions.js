@@ -2,6 +2,7 @@ import { createHash, randomBytes } from 'node:crypto';
 import { LIMITS, MINUTE_MS } from '@midrail/rules';
 import { UnauthenticatedError } from '../errors.js';
 import { deleteSession, extendSession, findSessionUser, insertSession } from '../queries/sessions.js';
+import { runWithCurrentCredentials } from './credentials.js';
 
 const SESSION_DURATIONS_MS = { phone: LIMITS.phoneSessionMs, console: LIMITS.consoleSessionMs };
 // Limits a busy phone to one session write a minute.
@@ -19,10 +20,10 @@ function calculateExpiry(now, kind) {
   return new Date(now.getTime() + SESSION_DURATIONS_MS[kind]);
 }
 
-export async function createSession({ pool, clock }, userId, kind) {
+export async function createSession({ pool, clock }, userId, kind, db = pool) {
   const token = generateToken();
   const now = clock.now();
-  await insertSession(pool, {
+  await insertSession(db, {
     tokenHash: hashToken(token),
     userId,
     kind,
@@ -30,6 +31,13 @@ export async function createSession({ pool, clock }, userId, kind) {
     expiresAt: calculateExpiry(now, kind),
   });
   return token;
+}
+
+/** Returns a new session's token for an `account` from `verifyCredentials`. */
+export function createVerifiedSession(context, account, kind) {
+  return runWithCurrentCredentials(context, account, (client) =>
+    createSession(context, account.id, kind, client),
+  );
 }
 
 /** Returns the current profile of the token's user. A phone session's expiry slides; a console's does not. */
