@@ -1,9 +1,12 @@
-export async function isOwnerOfControl(db, userId, { jsaId, controlId }) {
-  const { rowCount } = await db.query(
-    'SELECT FROM control_owners WHERE owner_user_id = $1 AND jsa_id = $2 AND control_id = $3',
-    [userId, jsaId, controlId],
+import { queryRows } from '../database/rows.js';
+
+/** Lists `{ jsaId, controlId }` for those of `controlIds` that the user owns. */
+export function listOwnedControls(db, userId, controlIds) {
+  return queryRows(
+    db,
+    'SELECT jsa_id, control_id FROM control_owners WHERE owner_user_id = $1 AND control_id = ANY ($2)',
+    [userId, controlIds],
   );
-  return rowCount > 0;
 }
 
 export async function isOwnerOfCheckedControl(db, userId, check) {

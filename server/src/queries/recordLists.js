@@ -5,7 +5,7 @@ import { queryStops } from './stops.js';
 
 export const matchColumn = (column) => (value, bind) => `r.${column} = ${bind(value)}`;
 
-// Each condition reads the record view under the alias "r".
+// Each condition reads a check or a stop under the alias "r".
 const RECORD_CONDITIONS = {
   orgId: matchColumn('org_id'),
   userId: matchColumn('user_id'),
@@ -51,12 +51,18 @@ export async function countChecks(db, filters) {
   return checkCount;
 }
 
-/** A null `limit` lists every match. */
+/**
+ * A null `limit` lists every match. The stops are picked from the table first, and LIMIT 1 keeps the view
+ * out of that plan, so that its joins run only for the rows returned.
+ */
 export function listStops(db, filters, limit = null) {
   const { condition, values, bind } = buildCondition(STOP_CONDITIONS, filters);
   return queryStops(
     db,
-    `SELECT * FROM stop_records r WHERE ${condition} ${NEWEST_FIRST} LIMIT ${bind(limit)}`,
+    `SELECT r.*
+     FROM (SELECT r.id FROM stop_events r WHERE ${condition} ${NEWEST_FIRST} LIMIT ${bind(limit)}) page,
+       LATERAL (SELECT * FROM stop_records WHERE id = page.id LIMIT 1) r
+     ${NEWEST_FIRST}`,
     values,
   );
 }

@@ -1,7 +1,7 @@
 import { describeStopCause } from '@midrail/rules';
 import { listRecentAlerts, updateAlertsAsRead } from '../queries/alerts.js';
 import { listStops } from '../queries/recordLists.js';
-import { canReadStop } from './recordAccess.js';
+import { filterReadableStops } from './recordAccess.js';
 
 const MAX_ALERT_COUNT = 50;
 
@@ -9,10 +9,9 @@ const MAX_ALERT_COUNT = 50;
 export async function listUserAlerts(db, user, since) {
   const alerts = await listRecentAlerts(db, user, { since, limit: MAX_ALERT_COUNT });
   if (alerts.length === 0) return [];
-  const stopsById = new Map();
-  for (const stop of await listStops(db, { ids: alerts.map((alert) => alert.stopId) })) {
-    if (await canReadStop(db, user, stop)) stopsById.set(stop.id, stop);
-  }
+  const stops = await listStops(db, { ids: alerts.map((alert) => alert.stopId) });
+  const readableStops = await filterReadableStops(db, user, stops);
+  const stopsById = new Map(readableStops.map((stop) => [stop.id, stop]));
   return alerts.map((alert) => ({ ...alert, stop: stopsById.get(alert.stopId) ?? null }));
 }
 
