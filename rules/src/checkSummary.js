@@ -2,17 +2,24 @@ import { findAnswerProblem, getAnswerOutcome, isCriticalQuestion } from './answe
 import { listQuestionEntries } from './jsaIndex.js';
 import { LIMITS } from './limits.js';
 
+// The fields are listed, because spreading `entry` and then adding to it is many times slower in V8.
 function evaluateEntry(entry, answer) {
-  const outcome = getAnswerOutcome(entry.question, answer?.value);
+  const { question, index, step, stepNumber, hazard, control } = entry;
+  const outcome = getAnswerOutcome(question, answer?.value);
   const isUnverified = outcome === 'na' && isCriticalQuestion(entry);
   const wasChanged = answer?.changes?.length > 0;
   return {
-    ...entry,
+    question,
+    index,
+    step,
+    stepNumber,
+    hazard,
+    control,
     answer,
     outcome,
     isUnverified,
     needsAttention: outcome === 'fail' || outcome === 'noted' || isUnverified || wasChanged,
-    problem: findAnswerProblem(entry.question, answer),
+    problem: findAnswerProblem(question, answer),
   };
 }
 

@@ -12,11 +12,10 @@ const NO_CONTROL = { step: null, stepNumber: null, hazard: null, control: null }
 /** Lists every question of `jsa` as `{ question, index, step, stepNumber, hazard, control }`. */
 export function listQuestionEntries(jsa) {
   const controlsById = new Map(listControls(jsa).map((entry) => [entry.control.id, entry]));
-  return jsa.questions.map((question, index) => ({
-    question,
-    index,
-    ...(controlsById.get(question.controlId) ?? NO_CONTROL),
-  }));
+  return jsa.questions.map((question, index) => {
+    const { step, stepNumber, hazard, control } = controlsById.get(question.controlId) ?? NO_CONTROL;
+    return { question, index, step, stepNumber, hazard, control };
+  });
 }
 
 /** Groups question entries into `{ title, entries }` by step, with control-less questions first. */

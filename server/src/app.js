@@ -1,20 +1,15 @@
 import { LIMITS } from '@midrail/rules';
-import compression from 'compression';
 import cors from 'cors';
 import express from 'express';
 import helmet from 'helmet';
 import { pinoHttp } from 'pino-http';
 import { NotFoundError } from './errors.js';
 import { logSerializers } from './logger.js';
+import { compressReplies } from './middleware/compressReplies.js';
 import { handleError } from './middleware/handleError.js';
 import { createRoutes } from './routes/index.js';
 
 const PREFLIGHT_CACHE_SECONDS = 7200;
-
-// A 201 only echoes an upload that itself came uncompressed, so it is not worth a zlib stream.
-function shouldCompress(request, response) {
-  return response.statusCode !== 201 && compression.filter(request, response);
-}
 
 /** Builds the Express app from a `context` made by `createContext`. */
 export function createApp(context) {
@@ -31,7 +26,7 @@ export function createApp(context) {
   );
   // Any origin is safe here: requests are authenticated by a bearer header, never by a cookie.
   app.use(cors({ maxAge: PREFLIGHT_CACHE_SECONDS, exposedHeaders: ['Retry-After'] }));
-  app.use(compression({ filter: shouldCompress }));
+  app.use(compressReplies);
   app.use(express.json({ limit: LIMITS.jsonBodyBytes }));
   app.use(createRoutes(context));
   app.use(() => {

@@ -1,3 +1,5 @@
+// First, because it compiles only the schemas that are defined after it.
+import 'zod/compile';
 import { createLogger } from './logger.js';
 import { createMailer } from './mailer.js';
 import { openContext, startServer } from './server.js';

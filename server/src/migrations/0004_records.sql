@@ -41,7 +41,6 @@ CREATE TABLE checks (
 CREATE INDEX ON checks (user_id, received_at, id);
 CREATE INDEX ON checks (site_id, received_at, id);
 CREATE INDEX ON checks (org_id, received_at, id);
-CREATE INDEX ON checks (jsa_id, received_at, id);
 CREATE INDEX ON checks (jsa_id, get_work_time(submitted_at, received_at, clock_flagged));
 CREATE INDEX ON checks (schedule_id) WHERE schedule_id IS NOT NULL;
 CREATE INDEX ON checks (user_id) WHERE follows_stop_ids <> '{}';

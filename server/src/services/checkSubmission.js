@@ -36,16 +36,14 @@ function buildAnswerRow({ answer, question, index, outcome }) {
 
 function buildCheckRow({ user, input: { answers, ...check }, jsa, summary, receivedAt }) {
   const deviceTimes = [check.startedAt, check.submittedAt, ...answers.map((answer) => answer.answeredAt)];
-  return {
-    ...check,
+  return Object.assign(check, classifyControls(summary.entries), {
     orgId: user.orgId,
     userId: user.id,
     receivedAt,
     clockFlagged: hasImplausibleTime(deviceTimes, jsa, receivedAt),
     answersResult: summary.result,
     counts: summary.counts,
-    ...classifyControls(summary.entries),
-  };
+  });
 }
 
 /** Inserts a valid check with its side effects. Returns it, or null when its id is already stored. */
