@@ -17,6 +17,7 @@ export const photoFiles = {
     const response = await fetch(cacheUri);
     await set(fileName, await response.blob(), files);
   },
+  deleteCacheFile: async (uri) => URL.revokeObjectURL(uri),
   async findUri(fileName) {
     const blob = await readBlob(fileName);
     if (!blob) return null;

@@ -50,6 +50,7 @@ function createPhotoFiles(hardware) {
       documentFiles.set(fileName, cacheFiles.get(cacheUri));
       cacheFiles.delete(cacheUri);
     },
+    deleteCacheFile: async (uri) => cacheFiles.delete(uri),
     findUri: async (fileName) =>
       documentFiles.has(fileName) ? `${hardware.documentDirectory}/${fileName}` : null,
     createUploadPart: async (fileName) =>

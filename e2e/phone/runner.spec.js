@@ -57,6 +57,22 @@ test('an answer edited from Summary returns to Summary', async ({ phone }) => {
   await phone.expectText('1 control was not in place');
 });
 
+test('a double tap on the last Next does not submit', async ({ phone }) => {
+  await phone.startTankEntryAt(11);
+  await phone.enterAnswer('Yes');
+  await phone.page.clock.pauseAt(Date.now() + 5000);
+  await phone.tapButton('Next');
+  await expect(phone.getButton('Submit')).toBeDisabled();
+});
+
+test('Summary cannot be left while Submit waits for a position', async ({ phone }) => {
+  await phone.page.evaluate(() => (navigator.geolocation.getCurrentPosition = () => {}));
+  await phone.startTankEntryAt(12);
+  await phone.tapButton('Submit');
+  await phone.tapButton('Back');
+  expect(await phone.getButton('Next').count()).toBe(0);
+});
+
 test('Submit lists what is missing', async ({ phone, server }) => {
   await phone.startTankEntryAt(11);
   await phone.openQuestionList();

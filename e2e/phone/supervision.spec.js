@@ -56,6 +56,22 @@ test('a background sync notifies the supervisor, and the notification opens the 
   await expect(supervisor.getButton('Resolve')).toBeVisible();
 });
 
+test("the supervisor's open stop page shows evidence that arrives later", async ({
+  phone,
+  openPhone,
+  server,
+}) => {
+  await phone.raiseValveStop();
+  const supervisor = await openPhone('supervisor');
+  await supervisor.tapButton('Open the stop');
+  await supervisor.expectText('Seen by Priya Nair');
+  await phone.tapButton('Add a comment or photo');
+  await phone.getField('Comment').fill('The lock has been cut.');
+  await expect.poll(() => listNewStops(server)).toMatchObject([{ comment: 'The lock has been cut.' }]);
+  await supervisor.returnToForeground();
+  await supervisor.expectText('The lock has been cut.');
+});
+
 test('others at the site see a notice of the stop, without a name', async ({ phone, openPhone }) => {
   await phone.raiseValveStop();
   const contractor = await openPhone('contractor');

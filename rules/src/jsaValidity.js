@@ -8,13 +8,17 @@ function reportIf(condition, path, message) {
   return condition ? [{ path, message }] : [];
 }
 
+function canFail(question) {
+  return question.type === 'yesNoNa' || (question.type === 'number' && hasRange(question));
+}
+
 function findControlProblems(control, path, verifiedControlIds) {
   return [
     ...reportIf(isBlank(control.description), [...path, 'description'], 'Describe this control.'),
     ...reportIf(
       control.critical && !verifiedControlIds.has(control.id),
       path,
-      'A critical control needs a question that verifies it.',
+      'A critical control needs a question that can fail: Yes/No, or a reading with a limit.',
     ),
   ];
 }
@@ -79,7 +83,7 @@ export function findSizeProblems(jsa) {
 /** Lists every `{ path, message }` that prevents publishing `jsa`. */
 export function findJsaProblems(jsa) {
   const controlIds = new Set(listControls(jsa).map(({ control }) => control.id));
-  const verifiedControlIds = new Set(jsa.questions.map((question) => question.controlId));
+  const verifiedControlIds = new Set(jsa.questions.filter(canFail).map((question) => question.controlId));
   return [
     ...reportIf(isBlank(jsa.title), ['title'], 'Give this JSA a title.'),
     ...reportIf(isBlank(jsa.activity), ['activity'], 'Name the activity.'),

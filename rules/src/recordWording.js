@@ -25,7 +25,7 @@ function describeFailures({ failed, failedReadings }) {
 }
 
 /** Returns `{ label, reason, tone }` for a check, so that every list and record words it alike. */
-export function describeResult({ result, counts }) {
+export function describeResult({ result, counts, followsStopIds = [] }) {
   const label = RESULT_LABELS[result];
   if (result === 'stopped') return { label, reason: 'Work was stopped during this check', tone: 'danger' };
   if (result === 'fail') return { label, reason: describeFailures(counts), tone: 'warning' };
@@ -33,11 +33,14 @@ export function describeResult({ result, counts }) {
     const reason = `${formatCount(counts.unverified, 'critical control')} not verified`;
     return { label: `${label}, ${reason}`, reason, tone: 'warning' };
   }
-  const reason =
-    counts.attention > 0
-      ? `${formatCount(counts.attention, 'answer needs', 'answers need')} attention`
-      : 'No control failed';
-  return { label, reason, tone: 'success' };
+  if (counts.attention > 0 || followsStopIds.length > 0) {
+    const reason =
+      counts.attention > 0
+        ? `${formatCount(counts.attention, 'answer needs', 'answers need')} attention`
+        : 'It follows an earlier stop';
+    return { label: `${label}, needs attention`, reason, tone: 'warning' };
+  }
+  return { label, reason: 'No control failed', tone: 'success' };
 }
 
 export function describeLocation({ locationMissing, lat, lng }) {

@@ -72,6 +72,11 @@ test('a pass with N/A on a critical control is amber and says so', () => {
   assert.deepEqual([label, tone], ['Pass, 1 critical control not verified', 'warning']);
 });
 
+test('a pass that follows an unsubmitted stop is amber', () => {
+  const check = { ...summarizeWith('stopControl', { value: 'yes' }), followsStopIds: ['stop'] };
+  assert.equal(describeResult(check).tone, 'warning');
+});
+
 test('a draft is stale 12 hours after its first answer', () => {
   const draft = { firstAnsweredAt: new Date(0).toISOString() };
   assert.deepEqual([isDraftStale(draft, 12 * HOUR_MS), isDraftStale(draft, 12 * HOUR_MS + 1)], [false, true]);

@@ -9,11 +9,19 @@ async function findUri(fileName) {
   return file.exists ? file.uri : null;
 }
 
+function deleteIfExists(file) {
+  if (file.exists) file.delete();
+}
+
 export const photoFiles = {
   /** Moves a file out of the cache, which the system may purge. */
   async saveFile(cacheUri, fileName) {
     getDirectory().create({ idempotent: true });
     await new File(cacheUri).move(getFile(fileName));
+  },
+  /** Deletes the picker's full-size copy. A file outside the cache is the user's own, and is left alone. */
+  async deleteCacheFile(uri) {
+    if (uri.startsWith(Paths.cache.uri)) deleteIfExists(new File(uri));
   },
   findUri,
   async createUploadPart(fileName) {
@@ -24,8 +32,5 @@ export const photoFiles = {
     const file = getFile(fileName);
     return file.exists ? file.bytes() : null;
   },
-  async deleteFile(fileName) {
-    const file = getFile(fileName);
-    if (file.exists) file.delete();
-  },
+  deleteFile: async (fileName) => deleteIfExists(getFile(fileName)),
 };

@@ -37,6 +37,7 @@ export async function createUserServices({ session, notifier, ...dependencies },
   const runner = createRunner(scope, checkStore);
   const stopWork = createStopWork(scope, checkStore);
   const photoEvidence = createPhotoEvidence(scope, { checkStore, runner, stopWork });
+  const drafts = createDrafts(scope, { checkStore, runner });
   const photoLibrary = createPhotoLibrary(scope);
   const alerts = createAlerts(scope);
   const profile = createProfile(scope);
@@ -84,7 +85,13 @@ export async function createUserServices({ session, notifier, ...dependencies },
     queueStatus: createQueueStatus(scope, { sync, stopWork }),
     catalogue: createCatalogue(scope),
     search: createSearch(scope),
-    drafts: createDrafts(scope, { checkStore, runner }),
-    submission: createSubmission(scope, { checkStore, runner, onCheckQueued: handleCheckQueued }),
+    drafts,
+    submission: createSubmission(scope, {
+      checkStore,
+      runner,
+      drafts,
+      photoEvidence,
+      onCheckQueued: handleCheckQueued,
+    }),
   };
 }

@@ -43,3 +43,12 @@ export function upsertDraftAnswer(sql, answer) {
 export function listDraftAnswers(sql, checkId) {
   return sql.getDocuments('SELECT document FROM draft_answers WHERE check_id = ?', [checkId]);
 }
+
+export async function listUnconfirmedDraftIds(sql, userId, jsaId) {
+  const rows = await sql.getRows(
+    `SELECT id FROM drafts WHERE user_id = ? AND jsa_id = ? AND EXISTS (
+       SELECT 1 FROM draft_answers WHERE check_id = drafts.id AND NOT draft_answers.document ->> 'isConfirmed')`,
+    [userId, jsaId],
+  );
+  return rows.map((row) => row.id);
+}

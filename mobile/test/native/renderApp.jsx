@@ -1,3 +1,4 @@
+import { expect } from '@jest/globals';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import initSqlJs from 'sql.js/dist/sql-wasm-inline.js';
 import { createManualClock } from '../../../dev/testing/manualClock.js';
@@ -9,6 +10,12 @@ import { createServices } from '../../src/services/createServices.js';
 
 const FIND_OPTIONS = { timeout: 30_000 };
 
+// React Native cannot draw a string outside a Text, and a browser hides the mistake.
+function listBareStrings({ type, children }) {
+  if (type === 'Text') return [];
+  return (children ?? []).flatMap((child) => (typeof child === 'string' ? [child] : listBareStrings(child)));
+}
+
 export function findText(text) {
   return screen.findByText(text, {}, FIND_OPTIONS);
 }
@@ -16,6 +23,7 @@ export function findText(text) {
 export async function pressControl(name, role = 'button') {
   const controls = await screen.findAllByRole(role, { name }, FIND_OPTIONS);
   await act(async () => fireEvent.press(controls.at(-1)));
+  expect([screen.toJSON()].flat().flatMap(listBareStrings)).toEqual([]);
 }
 
 /** Renders the whole app, signed in, on real SQLite and the in-memory backend. */

@@ -114,3 +114,39 @@ test('only the next check follows an unsubmitted stop', async () => {
   const laterCheck = await getRecord(await phone.submitCheck(jsa));
   assert.deepEqual([nextCheck.followsStopIds, laterCheck.followsStopIds], [[stop.id], []]);
 });
+
+test('a bad reading left by a relaunch stops the next check of that JSA', async () => {
+  const { phone, jsa, setValue, saveChanges } = await startOfflineDraft();
+  setValue('stopReading', '15');
+  await saveChanges();
+  await phone.relaunchApp();
+  const newCheckId = await phone.services.drafts.startDraft({ jsaId: jsa.id });
+  assert.equal(phone.services.runner.confirmDraft(newCheckId), false);
+});
+
+test('a bad reading left by a relaunch stops an older draft from being submitted', async () => {
+  const { phone, jsa, setValue, saveChanges } = await startOfflineDraft();
+  const otherCheckId = await phone.services.drafts.startDraft({ jsaId: jsa.id });
+  phone.answerRemaining(otherCheckId);
+  phone.services.runner.confirmDraft(otherCheckId);
+  setValue('stopReading', '15');
+  await saveChanges();
+  await phone.relaunchApp();
+  await phone.services.checkStore.loadDraft(otherCheckId);
+  assert.equal(await phone.services.submission.submitDraft(otherCheckId), false);
+});
+
+test("a pause in typing finishes the edit of a stop's comment", async () => {
+  const { phone, stop } = await startStoppedDraft();
+  phone.services.stopWork.setStopComment(stop.id, 'Low');
+  await phone.clock.advanceTime(2000);
+  assert.equal(phone.listStops()[0].revision, 2);
+});
+
+test('a comment typed after resuming reaches the stop, even if the answer is then corrected', async () => {
+  const { phone, stop, setComment, setValue } = await startStoppedDraft();
+  await phone.resumeWork(stop);
+  setComment('stopReading', 'Ventilated');
+  setValue('stopReading', '20.9');
+  assert.equal(phone.listStops()[0].comment, 'Ventilated');
+});

@@ -1,5 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { setImmediate } from 'node:timers/promises';
+import { createCacheFile } from '../../../dev/testing/testDevice.js';
 import { startOfflineDraft } from './offlineDraft.js';
 
 async function startCompleteDraft() {
@@ -28,10 +30,22 @@ test('a coordinate of 0 is a position', async () => {
 });
 
 test('Submit waits at most 5 s for a position', async () => {
-  const { phone, submitDraft, getRecord } = await startCompleteDraft();
+  const { phone, checkId, submitDraft, getRecord } = await startCompleteDraft();
   phone.hardware.position = new Promise(() => {});
-  await Promise.all([submitDraft(), phone.clock.advanceTime(5000)]);
+  const submission = submitDraft();
+  while (!phone.services.checkStore.getDraft(checkId).isLocked) await setImmediate();
+  await phone.clock.advanceTime(5000);
+  await submission;
   assert.equal((await getRecord()).locationMissing, true);
+});
+
+test('Submit waits for photos that are still being attached', async () => {
+  const { phone, addPhoto, submitDraft, getRecord } = await startCompleteDraft();
+  phone.hardware.pickedUris = Array.from({ length: 5 }, () => createCacheFile(phone.hardware));
+  const addition = addPhoto('noControl');
+  while (phone.hardware.documentFiles.size === 0) await setImmediate();
+  await Promise.all([submitDraft(), addition]);
+  assert.equal((await getRecord()).counts.photos, 5);
 });
 
 test('a failed submit keeps the draft, which submits later', async () => {

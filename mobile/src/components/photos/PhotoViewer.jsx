@@ -1,3 +1,4 @@
+import { StatusBar } from 'expo-status-bar';
 import { useState } from 'react';
 import { Modal, View } from 'react-native';
 import { COLORS, PAGE_PADDING } from '../../constants/theme.js';
@@ -47,6 +48,7 @@ export function PhotoViewer({ photo, onStep, onRemove, onClose }) {
   );
   return (
     <Modal statusBarTranslucent navigationBarTranslucent aria-label={photo.label} onRequestClose={onClose}>
+      <StatusBar style="light" />
       <ScreenFrame header={header} backgroundColor={COLORS.text}>
         <View key={photo.photoId} style={layoutStyles.fill}>
           <PhotoImage {...photo} contentFit="contain" />

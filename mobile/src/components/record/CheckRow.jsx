@@ -16,7 +16,6 @@ export function SyncBadge({ isSynced }) {
 export function CheckRow({ check, isTeamList }) {
   const navigation = useNavigation();
   const { label, tone, icon } = getResultStyle(check);
-  const needsAttention = check.counts.attention > 0 || check.followsStopIds.length > 0;
   return (
     <ListRow
       icon={icon}
@@ -28,7 +27,6 @@ export function CheckRow({ check, isTeamList }) {
     >
       <Row gap={6} isWrapping>
         <Badge label={label} tone={tone} />
-        {tone === 'success' && needsAttention && <Badge label="Needs attention" tone="warning" />}
         {!isTeamList && <SyncBadge isSynced={check.state === 'synced'} />}
       </Row>
     </ListRow>

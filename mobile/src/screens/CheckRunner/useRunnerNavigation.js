@@ -1,22 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useMemo } from 'react';
+import { useMemo } from 'react';
 import { useServices } from '../../context/ServicesContext.js';
+import { useBackGuard } from '../../hooks/useBackGuard.js';
 import { resetToHome } from '../../navigation/resetToHome.js';
 
 /** Every way off a question. Each one has the runner judge the page first. */
 export function useRunnerNavigation({ checkId, isEditingFromSummary }, pageRef) {
-  const { runner, checkStore } = useServices();
+  const { runner, checkStore, photoEvidence } = useServices();
   const navigation = useNavigation();
 
-  // The hardware Back button.
-  useEffect(
-    () =>
-      navigation.addListener('beforeRemove', (event) => {
-        const isLeavingDraft = event.data.action.type === 'GO_BACK' && checkStore.getDraft(checkId);
-        if (isLeavingDraft && !runner.confirmDraft(checkId)) event.preventDefault();
-      }),
-    [navigation, runner, checkStore, checkId],
-  );
+  useBackGuard(() => !checkStore.getDraft(checkId) || runner.confirmDraft(checkId));
 
   return useMemo(() => {
     function closeRunner() {
@@ -35,7 +28,12 @@ export function useRunnerNavigation({ checkId, isEditingFromSummary }, pageRef) 
       else runner.goToQuestion(checkId, questionIndex - 1);
     }
 
-    function goNext() {
+    async function goNext() {
+      if (photoEvidence.hasPendingPhotos()) {
+        const [{ status }] = await Promise.allSettled([photoEvidence.waitForPhotos()]);
+        // The page stays, to show why a photo failed.
+        if (status === 'rejected') return;
+      }
       const { canLeave, problem } = runner.completeQuestion(checkId);
       if (problem) pageRef.current.showProblem(problem);
       if (!canLeave) return;
@@ -45,5 +43,5 @@ export function useRunnerNavigation({ checkId, isEditingFromSummary }, pageRef) 
     }
 
     return { closeRunner, openSummary, goBack, goNext };
-  }, [navigation, runner, checkStore, checkId, isEditingFromSummary, pageRef]);
+  }, [navigation, runner, checkStore, photoEvidence, checkId, isEditingFromSummary, pageRef]);
 }

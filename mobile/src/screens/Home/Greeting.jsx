@@ -24,7 +24,7 @@ export function Greeting() {
           <AppText color={COLORS.secondary} numberOfLines={1} style={layoutStyles.shrink}>
             {sites.map((site) => site.name).join(', ') || 'No sites yet'}
           </AppText>
-        </Row>{' '}
+        </Row>
       </Column>
       <Bell />
       <IconButton

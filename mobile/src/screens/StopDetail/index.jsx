@@ -71,7 +71,8 @@ function OwnStopPage({ stop }) {
 function OtherStopPage({ stopId }) {
   const { teamReview } = useServices();
   const isSupervisor = useAccount().user.role === 'supervisor';
-  const query = useQuery(teamReview.openStop, { stopId, isSupervisor }, { isLive: false });
+  // Each sync reloads it: a stop is sent at once, and its evidence follows.
+  const query = useQuery(teamReview.openStop, { stopId, isSupervisor });
   const alertedStop = useAlertedStop(stopId);
   const stop = query.data ?? alertedStop;
   if (!stop) {

@@ -5,10 +5,9 @@ import { COLORS } from '../../constants/theme.js';
 import { useServices } from '../../context/ServicesContext.js';
 import { StopCommentField } from './EvidenceCard.jsx';
 
-export function ResumeSheet({ stop, onResumed, onClose }) {
+export function ResumeSheet({ stop, adviser, onAdviserChange, onResumed, onClose }) {
   const { stopWork } = useServices();
   const [isAdviceConfirmed, setIsAdviceConfirmed] = useState(false);
-  const [adviser, setAdviser] = useState('');
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const currentErrors = findResumeErrors(stop, { isAdviceConfirmed, adviser });
   // Decided once, so that the field does not vanish while the worker corrects it.
@@ -37,7 +36,7 @@ export function ResumeSheet({ stop, onResumed, onClose }) {
         enterKeyHint="done"
         value={adviser}
         error={errors.adviser}
-        onChangeText={setAdviser}
+        onChangeText={onAdviserChange}
       />
       <Button label="Resume check" icon="play" onPress={resumeWork} />
       <AppText size={12} color={COLORS.secondary} isCentered>

@@ -8,6 +8,7 @@ import { useServices } from '../../context/ServicesContext.js';
 import { useIsNarrow } from '../../context/TextScaleContext.jsx';
 import { useAnnouncement } from '../../hooks/useAnnouncement.js';
 import { useAsyncValue } from '../../hooks/useAsyncValue.js';
+import { useBackGuard } from '../../hooks/useBackGuard.js';
 import { useStops } from '../../hooks/useStops.js';
 import { resetToHome } from '../../navigation/resetToHome.js';
 import { CallSheet } from './CallSheet.jsx';
@@ -24,6 +25,8 @@ export function StopWorkScreen({ route, navigation }) {
   const draft = useAsyncValue(stopWork.openStop, stopId);
   const isNarrow = useIsNarrow();
   const [sheetName, setSheetName] = useState(null);
+  // Kept here, so that closing the sheet by accident keeps the name.
+  const [adviser, setAdviser] = useState('');
   const closeSheet = () => setSheetName(null);
 
   useAnnouncement(`Stop work. ${describeStopCause(stop).title}. ${INSTRUCTION}`);
@@ -34,13 +37,7 @@ export function StopWorkScreen({ route, navigation }) {
   }, [device, stopWork]);
 
   // The hardware Back button does not leave. The two ways out are to pause and to resume.
-  useEffect(
-    () =>
-      navigation.addListener('beforeRemove', (event) => {
-        if (event.data.action.type === 'GO_BACK') event.preventDefault();
-      }),
-    [navigation],
-  );
+  useBackGuard(() => false);
 
   function returnToCheck() {
     closeSheet();
@@ -90,7 +87,15 @@ export function StopWorkScreen({ route, navigation }) {
         />
       </Screen>
       {sheetName === 'call' && <CallSheet onClose={closeSheet} />}
-      {sheetName === 'resume' && <ResumeSheet stop={stop} onResumed={returnToCheck} onClose={closeSheet} />}
+      {sheetName === 'resume' && (
+        <ResumeSheet
+          stop={stop}
+          adviser={adviser}
+          onAdviserChange={setAdviser}
+          onResumed={returnToCheck}
+          onClose={closeSheet}
+        />
+      )}
     </>
   );
 }

@@ -1,27 +1,17 @@
 import { describeRecordSubject } from '@midrail/rules';
 import { useEffect, useRef } from 'react';
-import { StyleSheet } from 'react-native';
-import {
-  AppText,
-  Button,
-  ErrorNotice,
-  Icon,
-  layoutStyles,
-  LoadingIndicator,
-  Row,
-  Screen,
-  ScreenHeader,
-} from '../../components/common/index.js';
+import { LoadingIndicator, Screen, ScreenHeader } from '../../components/common/index.js';
 import { DraftNotices } from '../../components/draft/DraftNotices.jsx';
 import { RecordList } from '../../components/record/RecordList.jsx';
-import { COLORS } from '../../constants/theme.js';
 import { useServices } from '../../context/ServicesContext.js';
 import { useAction } from '../../hooks/useAction.js';
+import { useBackGuard } from '../../hooks/useBackGuard.js';
 import { useDraft } from '../../hooks/useDraft.js';
 import { useStops } from '../../hooks/useStops.js';
 import { resetToHome } from '../../navigation/resetToHome.js';
 import { buildDraftRecord } from '../../services/checks/submission.js';
 import { UserError } from '../../services/userError.js';
+import { SubmitFooter } from './SubmitFooter.jsx';
 
 export function SummaryScreen({ route, navigation }) {
   const { checkId } = route.params;
@@ -43,6 +33,13 @@ export function SummaryScreen({ route, navigation }) {
     });
   });
 
+  // The draft ignores edits while it is being submitted, so the runner must stay out of reach.
+  useBackGuard(() => !submit.isRunning);
+  useEffect(
+    () => navigation.setOptions({ gestureEnabled: !submit.isRunning }),
+    [navigation, submit.isRunning],
+  );
+
   function editEntry({ index }) {
     if (runner.goToQuestion(checkId, index))
       navigation.popTo('CheckRunner', { checkId, isEditingFromSummary: true });
@@ -57,29 +54,14 @@ export function SummaryScreen({ route, navigation }) {
     );
   }
 
-  const footer = (
-    <>
-      <ErrorNotice message={submit.errorMessage} />
-      <Button label="Submit" isBusy={submit.isRunning} onPress={submit.run} />
-      <Row gap={6} style={styles.hint}>
-        <Icon name="map-pin" size={14} color={COLORS.secondary} />
-        <AppText size={12} color={COLORS.secondary} style={layoutStyles.shrink}>
-          Records the time and your location
-        </AppText>
-      </Row>
-    </>
-  );
-
   return (
     <RecordList
       listRef={listRef}
       header={header}
-      footer={footer}
+      footer={<SubmitFooter submit={submit} />}
       record={buildDraftRecord(draft, stops)}
       notices={<DraftNotices {...draft.check} checkId={checkId} />}
       onEditEntry={editEntry}
     />
   );
 }
-
-const styles = StyleSheet.create({ hint: { justifyContent: 'center' } });

@@ -5,6 +5,7 @@ import {
   ChipRow,
   ErrorNotice,
   ListScreen,
+  QueryStatus,
   ScreenHeader,
   SegmentedControl,
   SelectChip,
@@ -44,7 +45,7 @@ export function TeamReviewScreen() {
   const { sites } = useAccount();
   const [view, setView] = useState('checks');
   const [filters, setFilters] = useState({ siteId: null, result: null, userId: null });
-  const { query, unresolvedStops, records, nextPage } = useTeamReview(filters, view);
+  const { query, reloadReview, unresolvedStops, records, nextPage } = useTeamReview(filters, view);
   const review = query.data;
 
   const renderFilter = (name, label, options) => (
@@ -57,6 +58,7 @@ export function TeamReviewScreen() {
   );
   const listHeader = review && (
     <>
+      {query.error && <QueryStatus query={query} />}
       <SegmentedControl options={VIEW_OPTIONS} value={view} onChange={setView} />
       {view === 'checks' && <StatCards stats={listStats(review.counts)} />}
       <ChipRow>
@@ -90,7 +92,7 @@ export function TeamReviewScreen() {
       }
       renderItem={renderRecord}
       emptyState={EMPTY_STATE}
-      onRefresh={query.reload}
+      onRefresh={reloadReview}
     />
   );
 }

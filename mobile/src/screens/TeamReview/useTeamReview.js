@@ -19,22 +19,28 @@ const VIEWS = {
 /** Loads the review and pages through the records of `view`. `nextPage` is an action, or null at the end. */
 export function useTeamReview(filters, view) {
   const { teamReview } = useServices();
-  const query = useQuery(teamReview.getTeamReview, filters, { isLive: false });
-  const [loaded, setLoaded] = useState({ view, pages: [] });
+  const query = useQuery(teamReview.getTeamReview, filters);
+  const [loaded, setLoaded] = useState(null);
   const { listRecords, getNextParams } = VIEWS[view];
 
-  // Later pages belong to one first page and one view, and are dropped with them.
+  // Each sync reloads the counts and stops. A list with further pages keeps its own first page, to avoid gaps.
   const firstPages = query.data ? [query.data] : [];
-  const pages = loaded.view === view && loaded.pages[0] === query.data ? loaded.pages : firstPages;
+  const pages = query.data && loaded?.view === view && loaded.filters === filters ? loaded.pages : firstPages;
   const nextParams = query.data && getNextParams(pages.at(-1));
 
   const nextPage = useAction(async () => {
     const page = await teamReview.getTeamReview({ ...filters, ...nextParams });
-    setLoaded({ view, pages: [...pages, page] });
+    setLoaded({ view, filters, pages: [...pages, page] });
   });
+
+  function reloadReview() {
+    setLoaded(null);
+    query.reload();
+  }
 
   return {
     query,
+    reloadReview,
     unresolvedStops: query.data?.stopEvents.filter((stop) => !isResolved(stop)) ?? [],
     records: pages.flatMap(listRecords),
     nextPage: nextParams ? nextPage : null,

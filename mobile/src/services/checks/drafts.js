@@ -1,6 +1,6 @@
 import { getAccount } from '../../storage/accounts.js';
 import { findJsaListing, findJsaVersion, listAssetsByIds } from '../../storage/catalogue.js';
-import { insertDraft, listDrafts } from '../../storage/drafts.js';
+import { insertDraft, listDrafts, listUnconfirmedDraftIds } from '../../storage/drafts.js';
 import { deleteUnqueuedPhotos } from '../../storage/photos.js';
 import { getTimestamp } from '../clock.js';
 import { UserError } from '../userError.js';
@@ -42,8 +42,17 @@ export function createDrafts({ userId, database, device, clock }, { checkStore, 
     return { check, jsa, answers: [] };
   }
 
+  /** Judges readings that a relaunch left on a page, so that another check of the JSA cannot bypass them. */
+  async function confirmInterruptedDrafts(jsaId) {
+    for (const checkId of await database.read((sql) => listUnconfirmedDraftIds(sql, userId, jsaId))) {
+      await checkStore.loadDraft(checkId);
+      runner.confirmDraft(checkId);
+    }
+  }
+
   /** `subject` is `{ jsaId, assetId?, scheduleId?, scheduleDueAt?, scheduledControlId? }`. Returns the check id. */
   async function startDraft(subject) {
+    await confirmInterruptedDrafts(subject.jsaId);
     const draft = await database.write((sql) => insertNewDraft(sql, subject), { isSilent: true });
     checkStore.cacheDraft(draft);
     return draft.check.id;
@@ -89,6 +98,7 @@ export function createDrafts({ userId, database, device, clock }, { checkStore, 
   return {
     listDrafts: readDrafts,
     findResumableDraft,
+    confirmInterruptedDrafts,
     startDraft,
     restartDraft,
     deleteDraft: (checkId) => discardDraft(checkId),

@@ -22,6 +22,7 @@ export function buildPhotoFileName(userId, photoId) {
 export function createPhotoEvidence({ userId, database, device, clock }, { checkStore, runner, stopWork }) {
   const { photoPicker, photoFiles } = device;
   const pendingTargetKey = `pendingPhotoTarget:${userId}`;
+  const runningAttachments = new Set();
 
   const savePendingTarget = (target) =>
     database.write((sql) => writeSetting(sql, pendingTargetKey, target), { isSilent: true });
@@ -49,6 +50,7 @@ export function createPhotoEvidence({ userId, database, device, clock }, { check
     const id = device.createId();
     const fileName = buildPhotoFileName(userId, id);
     await photoFiles.saveFile(compressedUri, fileName);
+    await photoFiles.deleteCacheFile(sourceUri);
     // Checked after the file operations, during which the target may have changed.
     if (countFreeSlots(target) <= 0) {
       await photoFiles.deleteFile(fileName);
@@ -80,7 +82,7 @@ export function createPhotoEvidence({ userId, database, device, clock }, { check
     });
   }
 
-  /** `source` is 'camera' or 'gallery'. Resolves to the number of photos added: 0 when cancelled. */
+  /** `source` is 'camera' or 'gallery'. */
   async function addPhotos(target, source) {
     const freeSlotCount = countFreeSlots(target);
     if (freeSlotCount <= 0) throw new UserError(PHOTO_LIMIT_MESSAGE);
@@ -88,8 +90,11 @@ export function createPhotoEvidence({ userId, database, device, clock }, { check
     await savePendingTarget(target);
     try {
       const sourceUris = await pickSourceUris(source, freeSlotCount);
-      await attachPhotos(target, sourceUris);
-      return sourceUris.length;
+      const attachment = attachPhotos(target, sourceUris).finally(() =>
+        runningAttachments.delete(attachment),
+      );
+      runningAttachments.add(attachment);
+      await attachment;
     } finally {
       await savePendingTarget(null);
     }
@@ -118,5 +123,13 @@ export function createPhotoEvidence({ userId, database, device, clock }, { check
     if (isSaved) await photoFiles.deleteFile(buildPhotoFileName(userId, photoId));
   }
 
-  return { addPhotos, removePhoto, isStopEvidence, recoverPendingPhotos };
+  return {
+    hasPendingPhotos: () => runningAttachments.size > 0,
+    /** Waits for picked photos that are still being compressed. Rejects if one of them fails. */
+    waitForPhotos: () => Promise.all(runningAttachments),
+    addPhotos,
+    removePhoto,
+    isStopEvidence,
+    recoverPendingPhotos,
+  };
 }

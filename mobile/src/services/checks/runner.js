@@ -34,6 +34,8 @@ export function createRunner({ device, clock }, checkStore) {
   function setAnswerValue(checkId, questionId, value) {
     const draft = getEditableDraft(checkId);
     if (!draft || draft.answers[questionId]?.value === value) return;
+    // A new value unlinks the answer from its stop, so the stop takes the comment first.
+    if (draft.answers[questionId]?.stopId) copyCommentToStop(draft.answers[questionId]);
     const entry = findEntry(draft, questionId);
     const answeredAt = getTimestamp(clock);
     const answer = { ...getOrCreateAnswer(draft, questionId), value, answeredAt, isConfirmed: false };

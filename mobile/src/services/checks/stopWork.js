@@ -2,9 +2,12 @@ import { findResumeErrors, isStopBlocking } from '@midrail/rules';
 import { getTimestamp } from '../clock.js';
 import { reviseStop } from './stopModel.js';
 
+const TYPING_PAUSE_MS = 2000;
+
 /** Editing and resuming the user's own stops. */
 export function createStopWork({ clock }, checkStore) {
   const { getDraft, getStop, applyChanges } = checkStore;
+  let typingTimer = null;
 
   /** Returns the draft answer that shares the stop's evidence, if its draft is loaded. */
   function findLinkedAnswer(stop) {
@@ -19,7 +22,7 @@ export function createStopWork({ clock }, checkStore) {
     return checkStore.loadDraft(getStop(stopId).checkId);
   }
 
-  /** Saves a keystroke without raising the revision. */
+  /** Saves a keystroke without raising the revision. A pause in typing finishes the edit. */
   function setStopComment(stopId, comment) {
     const stop = getStop(stopId);
     const answer = findLinkedAnswer(stop);
@@ -27,6 +30,8 @@ export function createStopWork({ clock }, checkStore) {
       stop: { ...stop, comment, hasUnfinishedEdit: true },
       answer: answer && { ...answer, comment },
     });
+    clock.clearTimeout(typingTimer);
+    typingTimer = clock.setTimeout(finishStopEdits, TYPING_PAUSE_MS);
   }
 
   /** Queues a new revision of each stop that matches `predicate`. Resolves to false when saving fails. */

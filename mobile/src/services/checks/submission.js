@@ -17,7 +17,7 @@ export function buildDraftRecord({ check, jsa, answers }, stops) {
   };
 }
 
-export function createSubmission(scope, { checkStore, runner, onCheckQueued }) {
+export function createSubmission(scope, { checkStore, runner, drafts, photoEvidence, onCheckQueued }) {
   const { userId, clock } = scope;
   const { prefetchPosition, waitForPosition } = createPositionRequest(scope);
   const activeSubmissions = new Map();
@@ -50,6 +50,9 @@ export function createSubmission(scope, { checkStore, runner, onCheckQueued }) {
   }
 
   async function runSubmission(checkId) {
+    if (!checkStore.getDraft(checkId)) return false;
+    await drafts.confirmInterruptedDrafts(checkStore.getDraft(checkId).check.jsaId);
+    await photoEvidence.waitForPhotos();
     if (!runner.confirmDraft(checkId)) return false;
     const draft = checkStore.getDraft(checkId);
     const record = buildDraftRecord(draft, checkStore.getState().stops);

@@ -31,7 +31,11 @@ jest.mock('expo-file-system', () => {
       this.delete();
     }
   }
-  return { File: Entry, Directory: Entry, Paths: { document: 'file:///documents', cache: 'file:///cache' } };
+  return {
+    File: Entry,
+    Directory: Entry,
+    Paths: { document: new Entry('file:///documents'), cache: new Entry('file:///cache') },
+  };
 });
 
 beforeEach(() => {
@@ -60,6 +64,13 @@ test('a missing photo is null, and deleting it is not an error', async () => {
     null,
     null,
   ]);
+});
+
+test("the picker's copy is deleted only if it is in the cache", async () => {
+  mockExistingUris.add('file:///gallery/original');
+  await photoFiles.deleteCacheFile('file:///cache/new');
+  await photoFiles.deleteCacheFile('file:///gallery/original');
+  expect([...mockExistingUris]).toEqual(['file:///cache', 'file:///gallery/original']);
 });
 
 test('a PDF is shared under its name, replacing an earlier one', async () => {
