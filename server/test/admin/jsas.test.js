@@ -7,7 +7,7 @@ import { createTestOrganisation } from '../../../dev/testing/testOrganisation.js
 import { assertFieldError, setUpAdminFixture } from './adminFixture.js';
 
 const { server, org, getAdminJson, pullAsWorker } = await setUpAdminFixture();
-const { stopControl, stopReading, text } = QUESTION_INDEXES;
+const { stopControl, stopReading, ordinaryReading, text } = QUESTION_INDEXES;
 
 const getJsaPath = (suffix = '') => `/admin/jsas/${org.jsa.id}${suffix}`;
 const postAction = (action, body) => org.adminApi.post(getJsaPath(`/${action}`)).send(body);
@@ -81,8 +81,8 @@ const UNPUBLISHABLE_DRAFTS = [
   ['min above max', setQuestion(stopReading, { min: 24 }), `questions.${stopReading}.min`],
   [
     'a stop-work reading with no limit',
-    setQuestion(stopReading, { min: null, max: null }),
-    `questions.${stopReading}.stopWorkOutOfRange`,
+    setQuestion(ordinaryReading, { stopWorkOutOfRange: true, min: null, max: null }),
+    `questions.${ordinaryReading}.stopWorkOutOfRange`,
   ],
   ['a stop-work text question', setQuestion(text, { stopWorkOnNo: true }), `questions.${text}.stopWorkOnNo`],
 ];
