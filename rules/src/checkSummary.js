@@ -51,8 +51,9 @@ export function summarizeCheck({ jsa, answers, hasStop }) {
 }
 
 /** Summarises a full record. Its `stopEvents` may include followed stops, which do not make it "stopped". */
-export function summarizeRecord({ id, jsa, answers, stopEvents }) {
-  return summarizeCheck({ jsa, answers, hasStop: stopEvents.some((stop) => stop.checkId === id) });
+export function summarizeRecord({ id, jsa, answers, stopEvents, followsStopIds }) {
+  const hasStop = stopEvents.some((stop) => stop.checkId === id);
+  return { ...summarizeCheck({ jsa, answers, hasStop }), followsStopIds };
 }
 
 export function isDraftStale({ firstAnsweredAt }, nowMs) {

@@ -51,6 +51,7 @@ export function attachPhoto(request, { id = randomUUID(), checkId = randomUUID()
 /** `target` names the fixture whose id fills :id. `buildBody` takes the fixtures and the calling `user`. */
 export const ACCESS_TABLE = {
   'GET /health': { expected: allowEveryone(200) },
+  'GET /': { expected: allowEveryone(302) },
   'GET /console{/*page}': { expected: allowEveryone(isConsoleBuilt ? 200 : 404) },
   'POST /auth/login': { buildBody: buildCredentials, expected: { ...allowEveryone(200), anonymous: 401 } },
   'POST /auth/logout': { expected: allowPhones(204) },

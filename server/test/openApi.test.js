@@ -151,7 +151,7 @@ function sendRequest(route, { user = 'owner', id, query = {}, body, form }) {
 }
 
 test("the document describes exactly the phone's routes", () => {
-  const phoneRoutes = listRoutes(context).filter((route) => !/ \/(admin|console)\b/.test(route));
+  const phoneRoutes = listRoutes(context).filter((route) => !/ \/($|admin\b|console\b)/.test(route));
   assert.deepEqual(Object.keys(OPERATIONS).sort(), phoneRoutes.sort());
 });
 

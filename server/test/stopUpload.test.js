@@ -82,6 +82,11 @@ test('a later revision cannot remove a photo', async () => {
   );
 });
 
+test('a later revision cannot erase the comment', async () => {
+  const stop = await createWorkerStop({ comment: 'Lock cut' });
+  assert.equal((await resendWorkerStop(stop, { revision: 2, comment: ' ' })).comment, 'Lock cut');
+});
+
 test('a later revision cannot change what raised the stop', async () => {
   const stop = await createWorkerStop();
   const changes = { revision: 2, value: 'yes', questionId: null, checkId: randomUUID() };

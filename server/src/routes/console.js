@@ -9,6 +9,8 @@ const BUILD_DIRECTORY = fileURLToPath(new URL('../../../console/dist', import.me
 export function createConsoleRoutes() {
   const router = Router();
 
+  router.get('/', (_request, response) => response.redirect('/console/'));
+
   // The file names hold a content hash, so they can be cached for ever.
   const serveFile = express.static(join(BUILD_DIRECTORY, 'static'), { immutable: true, maxAge: '1y' });
   router.use('/console/static', serveFile, () => {

@@ -1,4 +1,4 @@
-import { listQuestionEntries } from '@midrail/rules';
+import { isBlank, listQuestionEntries } from '@midrail/rules';
 import { runTransaction } from '../database/transactions.js';
 import { ConflictError } from '../errors.js';
 import {
@@ -23,9 +23,10 @@ function getStopCause(jsa, questionId) {
 /** Appends the facts in `input` that `storedStop` lacks: a later revision, and the resumption. */
 async function appendStopFacts(client, { input, storedStop, jsa, receivedAt }) {
   if (input.revision > (storedStop.revision ?? 0)) {
-    // A later revision cannot remove a photo.
+    // A later revision cannot remove a photo or erase the comment.
     const photoIds = [...new Set([...(storedStop.photoIds ?? []), ...input.photoIds])];
-    await insertStopRevision(client, { ...input, photoIds, receivedAt });
+    const comment = isBlank(input.comment) ? (storedStop.comment ?? '') : input.comment;
+    await insertStopRevision(client, { ...input, comment, photoIds, receivedAt });
   }
   if (input.adviser && !storedStop.adviser) {
     const clockFlagged = hasImplausibleTime([input.resumedAt], jsa, receivedAt);
