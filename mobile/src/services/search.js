@@ -30,6 +30,8 @@ async function buildIndex(documents) {
     processTerm: normalizeTerm,
     searchOptions: {
       prefix: true,
+      // Low, so that several longer words with the typed prefix cannot outrank the word itself.
+      weights: { prefix: 0.05, fuzzy: 0.45 },
       combineWith: 'AND',
       boost: { title: 3, activity: 2 },
     },
@@ -46,13 +48,15 @@ function findHits(index, text) {
 }
 
 /** Returns the asset name that explains a hit whose title and activity do not, or null. */
-export function findMatchedAssetName({ assetNames, match = {} }) {
-  const assetTerms = Object.keys(match).filter((term) =>
-    match[term].every((field) => field === 'assetNames'),
-  );
-  const countMatches = (name) => assetTerms.filter((term) => normalizeTerm(name).includes(term)).length;
-  if (assetTerms.length === 0) return null;
-  return assetNames.reduce((best, name) => (countMatches(name) > countMatches(best) ? name : best));
+export function findMatchedAssetName({ assetNames, match = {}, queryTerms }) {
+  if (!Object.values(match).some((fields) => fields.every((field) => field === 'assetNames'))) return null;
+  const scoreName = (name) => {
+    const nameTerms = splitTerms(normalizeTerm(name));
+    const countTerms = (terms) => nameTerms.filter((term) => terms.includes(term)).length;
+    // A term typed in full counts twice, so "T-2" names tank 2 and not tank 204.
+    return countTerms(Object.keys(match)) + countTerms(queryTerms);
+  };
+  return assetNames.reduce((best, name) => (scoreName(name) > scoreName(best) ? name : best));
 }
 
 /** Caches the promise of `load()` until the catalogue stamp changes. */
@@ -93,5 +97,9 @@ export function createSearch(scope) {
 
 /** Lists the JSAs that match `text`, best first. Each has the `match` that `findMatchedAssetName` reads. */
 export function searchCorpus({ documentsById, index }, text) {
-  return findHits(index, text).map(({ id, match }) => ({ ...documentsById.get(id), match }));
+  return findHits(index, text).map(({ id, match, queryTerms }) => ({
+    ...documentsById.get(id),
+    match,
+    queryTerms,
+  }));
 }
