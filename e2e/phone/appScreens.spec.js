@@ -66,14 +66,14 @@ defineScreenTour("a supervisor's screens hold", 'supervisor', async ({ phone, in
   await inspect('stop-resolve');
   await phone.tapButton('Close');
 
-  const pendingResponse = new Promise((resolve) => {
-    server.interceptor = (request, response, next) =>
-      request.path === '/team-review' ? resolve(response) : next();
-  });
+  let releaseReplies;
+  const repliesReleased = new Promise((resolve) => (releaseReplies = resolve));
+  server.interceptor = (request, response, next) =>
+    request.path === '/team-review' ? repliesReleased.then(() => response.sendStatus(500)) : next();
   await phone.page.reload();
   await phone.tapButton('Team Review');
   await inspect('team-review-loading');
-  (await pendingResponse).sendStatus(500);
+  releaseReplies();
   await phone.expectText('This could not be loaded');
   await inspect('team-review-error');
   await phone.tapButton('Back');
