@@ -56,3 +56,12 @@ test('removing the only evidence blocks Next again', async ({ phone }) => {
   await phone.expectText('Add a comment or a photo to continue.');
   await phone.expectQuestion(3);
 });
+
+test("a photo's error does not follow to the next question", async ({ phone }) => {
+  await phone.startTankEntryAt(1);
+  await phone.choosePhotos({ ...buildPhotoFile(), buffer: Buffer.from('plain text') });
+  await phone.expectText('That file could not be read as a picture.');
+  await phone.answerQuestions(['Yes']);
+  await phone.expectQuestion(2);
+  await expect(phone.page.getByRole('alert')).toHaveCount(0);
+});

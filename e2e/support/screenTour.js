@@ -32,8 +32,8 @@ function listLayoutFaults() {
 }
 
 /**
- * Defines one test per display. `visitScreens({ phone, inspect, server, pages })` walks through screens and
- * calls `inspect(screenName)` on each, which checks its layout and accessibility.
+ * Defines one test per display. `visitScreens({ phone, inspectScreen, server, pages })` walks through screens and
+ * calls `inspectScreen(screenName)` on each, which checks its layout and accessibility.
  */
 export function defineScreenTour(title, accountName, visitScreens) {
   for (const { name, viewport, hasLargestText } of DISPLAYS) {
@@ -47,11 +47,11 @@ export function defineScreenTour(title, accountName, visitScreens) {
         await phone.getRadio('Largest').click();
         await phone.tapButton('Back');
       }
-      async function inspect(screenName) {
+      async function inspectScreen(screenName) {
         await inspectPage(phone.page, `phone/${name}/${screenName}`);
         expect.soft(await phone.page.evaluate(listLayoutFaults), `layout of ${screenName}`).toEqual([]);
       }
-      await visitScreens({ phone, inspect, server, pages });
+      await visitScreens({ phone, inspectScreen, server, pages });
     });
   }
 }

@@ -18,7 +18,7 @@ export async function openContext({ settings, logger, clock, mailer }) {
   return createContext({ pool, logger, settings, clock, mailer });
 }
 
-async function listen(httpServer, port, host) {
+async function listenOnPort(httpServer, port, host) {
   try {
     await once(httpServer.listen(port, host), 'listening');
   } catch (error) {
@@ -41,7 +41,7 @@ async function drainConnections(httpServer) {
 /** Starts the API and the background jobs. Returns `{ port, close }`; `close` waits for open requests. */
 export async function startServer(context, { host = context.settings.bindAddress } = {}) {
   const httpServer = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, createApp(context));
-  await listen(httpServer, context.settings.port, host);
+  await listenOnPort(httpServer, context.settings.port, host);
   const jobRunner = startJobRunner(context);
   return {
     port: httpServer.address().port,

@@ -6,7 +6,7 @@ export function createTeamReview({ backend, callWithToken }, { sync }) {
   async function resolveStop(stopId, supervisorNote) {
     await updateStop(stopId, { status: 'resolved', supervisorNote });
     // Clears the stop's notice from this phone's JSAs.
-    sync.pull();
+    sync.pullNow();
   }
 
   return {

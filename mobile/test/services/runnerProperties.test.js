@@ -68,13 +68,13 @@ function createCommands({ phone, jsa, checkId: firstCheckId }, expectedStops) {
   }
 
   return {
-    answer: (question, pick) => setValue(question, pick(VALUES_BY_TYPE[question.type])),
+    answerQuestion: (question, pick) => setValue(question, pick(VALUES_BY_TYPE[question.type])),
     answerRest() {
       for (const question of jsa.questions.filter((candidate) => !values.has(candidate))) {
         setValue(question, question.type === 'number' ? '20,9' : VALUES_BY_TYPE[question.type][0]);
       }
     },
-    comment: (question, pick) =>
+    commentOnQuestion: (question, pick) =>
       phone.services.runner.setAnswerComment(checkId, question.id, pick(['Split', ' '])),
     commentAll: () =>
       jsa.questions.forEach(({ id }) => phone.services.runner.setAnswerComment(checkId, id, 'Seen')),
@@ -83,37 +83,37 @@ function createCommands({ phone, jsa, checkId: firstCheckId }, expectedStops) {
       const photoId = phone.services.checkStore.getDraft(checkId).answers[id]?.photoIds[0];
       return phone.services.photoEvidence.removePhoto({ checkId, questionId: id }, photoId);
     },
-    jump(question) {
+    jumpToQuestion(question) {
       judgeReadings();
       phone.services.runner.goToQuestion(checkId, jsa.questions.indexOf(question));
     },
-    stop() {
+    raiseStop() {
       judgeReadings();
       if (!isBlocked()) expectStop();
       phone.services.runner.raiseStop(checkId, null);
     },
-    async resume() {
+    async resumeWork() {
       for (const stop of phone.listStops()) {
         if (!stop.questionId) phone.services.stopWork.setStopComment(stop.id, 'Loose rock');
         await phone.resumeWork(stop);
       }
       for (const stop of expectedStops) stop.hasAdviser = true;
     },
-    async relaunch() {
+    async relaunchApp() {
       await phone.services.checkStore.saveChanges();
       await phone.relaunchApp();
       await phone.services.checkStore.loadDraft(checkId);
     },
-    restart() {
+    restartDraft() {
       judgeReadings();
       return switchToDraft(phone.services.drafts.restartDraft(checkId));
     },
-    async delete() {
+    async deleteDraft() {
       judgeReadings();
       await phone.services.drafts.deleteDraft(checkId);
       await switchToDraft();
     },
-    async submit() {
+    async submitDraft() {
       judgeReadings();
       if (!(await phone.services.submission.submitDraft(checkId))) return;
       assert.equal(isBlocked(), false, 'submitted past a stop that has no adviser');
@@ -123,19 +123,19 @@ function createCommands({ phone, jsa, checkId: firstCheckId }, expectedStops) {
 }
 
 const COMMAND_WEIGHTS = {
-  answer: 8,
+  answerQuestion: 8,
   answerRest: 5,
-  comment: 2,
+  commentOnQuestion: 2,
   commentAll: 2,
   addPhoto: 2,
   removePhoto: 2,
-  jump: 3,
-  stop: 1,
-  resume: 5,
-  relaunch: 1,
-  restart: 1,
-  delete: 1,
-  submit: 6,
+  jumpToQuestion: 3,
+  raiseStop: 1,
+  resumeWork: 5,
+  relaunchApp: 1,
+  restartDraft: 1,
+  deleteDraft: 1,
+  submitDraft: 6,
 };
 
 const stepArbitrary = fc.record({
@@ -158,7 +158,7 @@ async function runSteps(steps) {
       (options) => options[optionIndex % options.length],
     );
   }
-  await commands.relaunch();
+  await commands.relaunchApp();
 
   const stops = phone.listStops();
   assert.deepEqual(

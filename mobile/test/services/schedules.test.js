@@ -54,7 +54,7 @@ test('a daily schedule is due again each day while offline, and three days sync 
   }
   await phone.setOnline(true);
   await phone.syncNow();
-  await phone.services.sync.pull();
+  await phone.services.sync.pullNow();
   const { nextDue, missedCount } = await getSchedule(phone);
   assert.deepEqual([nextDue, missedCount], ['2040-03-08T23:59:59.999Z', 0]);
 });

@@ -34,7 +34,7 @@ export function ListScreen({
   ...frameProps
 }) {
   const { sync } = useServices();
-  const refreshControl = useRefresh(onRefresh ?? sync.pull);
+  const refreshControl = useRefresh(onRefresh ?? sync.pullNow);
   const isPending = query && query.data === undefined;
   return (
     <ScreenFrame {...frameProps}>

@@ -26,6 +26,7 @@ export function TextField({
   minHeight = 52,
   leading,
   trailing,
+  onFocus,
   onBlur,
   ...inputProps
 }) {
@@ -47,6 +48,11 @@ export function TextField({
     return () => formScroll.setActiveField(null);
   }, [isFocused, formScroll]);
 
+  function handleFocus() {
+    setIsFocused(true);
+    onFocus?.();
+  }
+
   function handleBlur() {
     setIsFocused(false);
     onBlur?.();
@@ -55,7 +61,7 @@ export function TextField({
   // A line height pushes single-line text off centre on iOS.
   const multilineStyle = inputProps.multiline && {
     lineHeight,
-    minHeight: Math.min(Math.max(minHeight, contentHeight), MAX_FIELD_HEIGHT),
+    minHeight: Math.min(Math.max(minHeight, inputProps.value ? contentHeight : 0), MAX_FIELD_HEIGHT),
     maxHeight: MAX_FIELD_HEIGHT,
     textAlignVertical: 'top',
   };
@@ -74,7 +80,7 @@ export function TextField({
           aria-invalid={Boolean(error)}
           allowFontScaling={false}
           placeholderTextColor={COLORS.placeholder}
-          onFocus={() => setIsFocused(true)}
+          onFocus={handleFocus}
           onBlur={handleBlur}
           onContentSizeChange={
             inputProps.value

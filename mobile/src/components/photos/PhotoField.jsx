@@ -8,8 +8,13 @@ import { Button, ErrorNotice, Notice, Row } from '../common/index.js';
 import { PhotoStrip } from './PhotoStrip.jsx';
 
 // The sources appear in place, not in a sheet: iOS can drop a picker that opens while a modal closes.
-function AddPhotoControl({ photoCount, isBusy, onSelectSource }) {
+function AddPhotoControl({ photoCount, isBusy, onOpen, onSelectSource }) {
   const [isChoosingSource, setIsChoosingSource] = useState(false);
+
+  function showSources() {
+    setIsChoosingSource(!isBusy);
+    onOpen?.();
+  }
 
   function selectSource(source) {
     setIsChoosingSource(false);
@@ -44,13 +49,13 @@ function AddPhotoControl({ photoCount, isBusy, onSelectSource }) {
       icon="camera"
       variant="secondary"
       isBusy={isBusy}
-      onPress={() => setIsChoosingSource(!isBusy)}
+      onPress={showSources}
     />
   );
 }
 
 /** The photos of `target` (an answer or a stop), with the means to add and remove them. */
-export function PhotoField({ target, photoIds }) {
+export function PhotoField({ target, photoIds, onOpen }) {
   const { photoEvidence, device } = useServices();
   const addition = useAction((source) => photoEvidence.addPhotos(target, source));
   const removal = useAction((photoId) => photoEvidence.removePhoto(target, photoId));
@@ -66,6 +71,7 @@ export function PhotoField({ target, photoIds }) {
       <AddPhotoControl
         photoCount={photoIds.length}
         isBusy={addition.isRunning}
+        onOpen={onOpen}
         onSelectSource={addition.run}
       />
     </>

@@ -2,6 +2,7 @@ import { findLengthError, getEvidenceRequirement, isBlank, isCriticalQuestion } 
 import { Chip, ChipRow, Notice, TextField } from '../../components/common/index.js';
 import { PhotoField } from '../../components/photos/PhotoField.jsx';
 import { useServices } from '../../context/ServicesContext.js';
+import { useResetKey } from './useResetKey.js';
 
 const QUICK_REASONS = ['Not part of this job', 'Not fitted here', 'Not in use today'];
 const PLACEHOLDERS = { reason: 'Why does this not apply?', evidence: 'What did you find?' };
@@ -11,6 +12,7 @@ const NO_PHOTO_IDS = [];
 export function EvidenceFields({ commentRef, checkId, entry, answer, problem }) {
   const { runner } = useServices();
   const questionId = entry.question.id;
+  const { resetKey, markUsed } = useResetKey(questionId);
   const comment = answer?.comment ?? '';
   const requirement = getEvidenceRequirement(entry.question, answer?.value);
   const isEvidenceMissing = problem?.field === 'comment' && isBlank(comment);
@@ -29,7 +31,7 @@ export function EvidenceFields({ commentRef, checkId, entry, answer, problem }) 
         </ChipRow>
       )}
       <TextField
-        key={`comment:${questionId}`}
+        key={`comment:${resetKey}`}
         ref={commentRef}
         label="Comment"
         isLabelHidden
@@ -39,10 +41,12 @@ export function EvidenceFields({ commentRef, checkId, entry, answer, problem }) 
         isHighlighted={isEvidenceMissing}
         error={findLengthError(comment)}
         value={comment}
+        onFocus={markUsed}
         onChangeText={setComment}
       />
       <PhotoField
-        key={`photos:${questionId}`}
+        key={`photos:${resetKey}`}
+        onOpen={markUsed}
         target={{ checkId, questionId }}
         photoIds={answer?.photoIds ?? NO_PHOTO_IDS}
       />

@@ -40,7 +40,7 @@ export function createUserSync(scope, { session, saveChanges, onPulled, onStopUp
     return hadFailed;
   });
 
-  async function pull() {
+  async function pullNow() {
     try {
       const hasServerRecovered = await runPull();
       if (hasServerRecovered) await retryStops();
@@ -55,9 +55,9 @@ export function createUserSync(scope, { session, saveChanges, onPulled, onStopUp
   async function syncNow({ shouldRetryStops = false } = {}) {
     // A stop whose write failed is only in memory. It is stored and sent as soon as storage allows.
     const isSaved = await saveChanges();
-    await Promise.all([shouldRetryStops ? retryStops() : queue.processQueue(), pull()]);
+    await Promise.all([shouldRetryStops ? retryStops() : queue.processQueue(), pullNow()]);
     if (isSaved) await session.revokeIfDrained(userId).catch(recordPullError);
   }
 
-  return { store, processQueue: queue.processQueue, pull, syncNow };
+  return { store, processQueue: queue.processQueue, pullNow, syncNow };
 }

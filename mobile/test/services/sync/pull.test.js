@@ -104,7 +104,7 @@ test('replacing the cache leaves the queue alone', async () => {
   const checkId = await phone.submitCheck(org.jsa, { photoCount: 1 });
   await setWorkerSites(org.otherSite);
   await phone.setOnline(true);
-  await phone.services.sync.pull();
+  await phone.services.sync.pullNow();
   await reconnectAndSync(phone);
   assert.deepEqual(await listServerIds('checks'), [checkId]);
 });
